@@ -1,0 +1,5 @@
+export { avatarColors, gradeColors, logoColors, type ColorName } from './colors';
+export { getTileRadius, motion, radii, shadows, sizes, spacing } from './metrics';
+export { createThemedStyles, ThemeProvider, useTheme, type ThemePreference } from './ThemeProvider';
+export { fontFamilies, typography, type TextVariant } from './typography';
+export { useAppFonts } from './useAppFonts';
