@@ -1,0 +1,5 @@
+import type { GuideServices } from '@/services/guides/types';
+
+export function createDevGuideServices(): GuideServices {
+  return {};
+}

@@ -1,0 +1,26 @@
+import { Platform } from 'react-native';
+
+import { coreDeviceServices } from '@/services/core/device';
+import type { Services } from '@/services/types';
+
+import { getDevApiUrl } from './apiUrl';
+import { browserStandIns } from './browser';
+import { createDevGuideServices } from './guides';
+import { createDevIdentityServices } from './identity';
+import { createDevInstacartServices } from './instacart';
+import { createDevProductServices } from './products';
+import { createDevRecipeServices } from './recipes';
+
+export function createDevServices(): Services {
+  return {
+    ...coreDeviceServices,
+    ...(Platform.OS === 'web' ? browserStandIns : {}),
+    crashReporter: { reportError: (error) => console.error(error) },
+    api: { baseUrl: getDevApiUrl() },
+    products: createDevProductServices(),
+    guides: createDevGuideServices(),
+    recipes: createDevRecipeServices(),
+    instacart: createDevInstacartServices(),
+    identity: createDevIdentityServices(),
+  };
+}

@@ -1,0 +1,5 @@
+import type { InstacartServices } from '@/services/instacart/types';
+
+export function createDevInstacartServices(): InstacartServices {
+  return {};
+}

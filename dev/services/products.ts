@@ -1,0 +1,5 @@
+import type { ProductServices } from '@/services/products/types';
+
+export function createDevProductServices(): ProductServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { RecipeServices } from '@/services/recipes/types';
+
+export function createDevRecipeServices(): RecipeServices {
+  return {};
+}

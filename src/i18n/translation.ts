@@ -1,0 +1,4 @@
+/** The keys of an English strings file, with any text as their values. */
+export type Translation<English> = {
+  [Key in keyof English]: English[Key] extends string ? string : Translation<English[Key]>;
+};

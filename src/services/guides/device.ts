@@ -1,0 +1,5 @@
+import type { GuideServices } from './types';
+
+export function createGuideServices(): GuideServices {
+  return {};
+}

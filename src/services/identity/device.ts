@@ -1,0 +1,5 @@
+import type { IdentityServices } from './types';
+
+export function createIdentityServices(): IdentityServices {
+  return {};
+}

@@ -1,0 +1,1 @@
+export type IdentityServices = Record<string, never>;

@@ -1,0 +1,5 @@
+import type { InstacartServices } from './types';
+
+export function createInstacartServices(): InstacartServices {
+  return {};
+}

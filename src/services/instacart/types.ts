@@ -1,0 +1,1 @@
+export type InstacartServices = Record<string, never>;

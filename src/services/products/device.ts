@@ -1,0 +1,5 @@
+import type { ProductServices } from './types';
+
+export function createProductServices(): ProductServices {
+  return {};
+}

@@ -1,0 +1,1 @@
+export type ProductServices = Record<string, never>;

@@ -1,0 +1,5 @@
+import type { RecipeServices } from './types';
+
+export function createRecipeServices(): RecipeServices {
+  return {};
+}

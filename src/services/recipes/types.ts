@@ -1,0 +1,1 @@
+export type RecipeServices = Record<string, never>;
