@@ -1,0 +1,81 @@
+package footprint
+
+import (
+	"punnet/server/internal/catalog"
+	"punnet/server/internal/quantity"
+)
+
+// Mass is the mass of an amount of a food.
+type Mass struct {
+	Kg float64
+	// IsAssumed is true if the amount gives no mass and the typical package or portion stands in.
+	IsAssumed bool
+}
+
+// defaultDensity, in g/ml, applies to a food without a density of its own.
+const defaultDensity = 1
+
+// defaultGramsByUnit holds the mass of the units whose size depends little on the food.
+var defaultGramsByUnit = map[quantity.Unit]float64{
+	quantity.Drop: 0.05, quantity.Pinch: 0.4, quantity.Dash: 0.6, quantity.Leaf: 1, quantity.Sprig: 2,
+	quantity.Clove: 4, quantity.Cube: 10, quantity.Splash: 15, quantity.Knob: 15, quantity.Sheet: 20,
+	quantity.Slice: 25, quantity.Rasher: 25, quantity.Handful: 30, quantity.Stalk: 40, quantity.Rib: 40,
+	quantity.Scoop: 60, quantity.Glass: 150,
+}
+
+// GetMass returns the mass of an amount of food as bought, with volumes read in
+// region. An amount that states no mass counts typical packages.
+func GetMass(food *catalog.Food, amount quantity.Amount, region string) Mass {
+	if grams, isKnown := getGrams(food, amount, region); isKnown {
+		return Mass{Kg: grams / 1000}
+	}
+	return Mass{Kg: amount.GetCount() * food.PackageGrams / 1000, IsAssumed: true}
+}
+
+func getGrams(food *catalog.Food, amount quantity.Amount, region string) (float64, bool) {
+	if size, hasSize := amount.GetSize(); hasSize {
+		if milliliters, isVolume := size.GetMilliliters(region); isVolume {
+			return milliliters * getDensity(food), true
+		}
+		return size.GetGrams()
+	}
+	if amount.IsZero() {
+		return 0, false
+	}
+	unitGrams := getUnitGrams(food, amount.Unit)
+	return amount.GetCount() * unitGrams, unitGrams > 0
+}
+
+// getUnitGrams returns the mass of one unit of food, or 0 if it is unknown.
+func getUnitGrams(food *catalog.Food, unit quantity.Unit) float64 {
+	if grams := food.UnitGrams[unit]; grams > 0 {
+		return grams
+	}
+	if grams := defaultGramsByUnit[unit]; grams > 0 {
+		return grams
+	}
+	if unit.IsContainer() {
+		return 0
+	}
+	return food.PieceGrams
+}
+
+func getDensity(food *catalog.Food) float64 {
+	if food.Density > 0 {
+		return food.Density
+	}
+	return defaultDensity
+}
+
+// GetIngredientMass is GetMass for a recipe: an amount that states no mass
+// counts small portions instead of packages, and tap water has no mass.
+func GetIngredientMass(food *catalog.Food, amount quantity.Amount, region string) Mass {
+	if food.ID == catalog.TapWaterID {
+		return Mass{}
+	}
+	mass := GetMass(food, amount, region)
+	if mass.IsAssumed && !amount.Unit.IsContainer() {
+		mass.Kg = amount.GetCount() * min(food.PackageGrams, 15) / 1000
+	}
+	return mass
+}
