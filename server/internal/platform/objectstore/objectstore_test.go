@@ -1,0 +1,47 @@
+package objectstore_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"punnet/server/internal/platform/objectstore"
+	"punnet/server/internal/platform/objectstore/objectstoretest"
+)
+
+func TestGetObjectReturnsStoredContent(t *testing.T) {
+	store := objectstore.New(objectstoretest.NewServer(t).Config)
+	require.NoError(t, store.PutObject(t.Context(), "images/a", "image/jpeg", []byte("pixels")))
+
+	content, err := store.GetObject(t.Context(), "images/a")
+
+	require.NoError(t, err)
+	assert.Equal(t, "pixels", string(content))
+}
+
+func TestGetObjectReportsDeletedObjectAsNotFound(t *testing.T) {
+	store := objectstore.New(objectstoretest.NewServer(t).Config)
+	require.NoError(t, store.PutObject(t.Context(), "images/a", "image/jpeg", []byte("pixels")))
+	require.NoError(t, store.DeleteObject(t.Context(), "images/a"))
+
+	_, err := store.GetObject(t.Context(), "images/a")
+
+	assert.ErrorIs(t, err, objectstore.ErrNotFound)
+}
+
+func TestGetObjectDoesNotReportOutageAsNotFound(t *testing.T) {
+	server := objectstoretest.NewServer(t)
+	server.IsUnavailable.Store(true)
+
+	_, err := objectstore.New(server.Config).GetObject(t.Context(), "images/a")
+
+	require.Error(t, err)
+	assert.NotErrorIs(t, err, objectstore.ErrNotFound)
+}
+
+func TestDeleteObjectAcceptsMissingKey(t *testing.T) {
+	store := objectstore.New(objectstoretest.NewServer(t).Config)
+
+	assert.NoError(t, store.DeleteObject(t.Context(), "images/missing"))
+}
