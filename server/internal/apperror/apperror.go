@@ -23,6 +23,7 @@ const (
 	RateLimited
 	UpstreamFailed
 	Unavailable
+	Internal
 )
 
 // Error is a failure whose code and message are safe to send to the client.

@@ -1,0 +1,7 @@
+package sample
+
+import "context"
+
+func (s *seeder) seedRecipes(_ context.Context) error {
+	return nil
+}

@@ -1,0 +1,5 @@
+package sandbox
+
+import "github.com/gin-gonic/gin"
+
+func (s *Sandbox) registerListRoutes(_ gin.IRoutes) {}

@@ -1,0 +1,35 @@
+// Package account stores users and their settings.
+package account
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+
+	"punnet/server/internal/locale"
+)
+
+// Unit systems.
+const (
+	UnitsMetric   = "metric"
+	UnitsImperial = "imperial"
+)
+
+// User is an account with its settings.
+type User struct {
+	ID          uuid.UUID
+	Email       string
+	DisplayName string
+	Region      string
+	Language    locale.Language
+	TimeZone    string
+	Units       string
+	// Exclusions are the catalog's exclusion names that suggestions must avoid.
+	Exclusions []string `gorm:"serializer:json"`
+	CreatedAt  time.Time
+}
+
+// GetLocale returns the user's language and region.
+func (u User) GetLocale() locale.Locale {
+	return locale.Locale{Language: u.Language, Region: u.Region}
+}

@@ -1,0 +1,8 @@
+package application
+
+// JobFeature holds the job queue.
+type JobFeature struct{}
+
+func (a *Application) wireJobs() error {
+	return nil
+}

@@ -1,0 +1,4 @@
+package httpapi
+
+// GuideHandler serves the guide operations.
+type GuideHandler struct{}

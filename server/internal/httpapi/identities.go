@@ -1,0 +1,4 @@
+package httpapi
+
+// IdentityHandler serves the identity operations.
+type IdentityHandler struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// InstacartHandler serves the instacart operations.
+type InstacartHandler struct{}

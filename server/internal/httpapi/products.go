@@ -1,0 +1,4 @@
+package httpapi
+
+// ProductHandler serves the product operations.
+type ProductHandler struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// ProgressHandler serves the progress operations.
+type ProgressHandler struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// RecipeHandler serves the recipe operations.
+type RecipeHandler struct{}
