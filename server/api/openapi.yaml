@@ -113,6 +113,220 @@ paths:
           description: The session was revoked.
         default:
           $ref: "#/components/responses/Error"
+  /products:
+    get:
+      operationId: findProducts
+      tags:
+        - products
+      summary: Look up a product by barcode, or search products by name
+      description: Takes exactly one of `barcode` and `q`. A barcode returns a Product
+        or 404; a query returns a ProductPage. Neither adds to the scan history.
+      parameters:
+        - name: barcode
+          in: query
+          schema:
+            type: string
+            minLength: 1
+            maxLength: 64
+        - name: symbology
+          in: query
+          schema:
+            $ref: "#/components/schemas/BarcodeSymbology"
+        - name: q
+          in: query
+          schema:
+            type: string
+            minLength: 1
+            maxLength: 100
+        - name: cursor
+          in: query
+          schema:
+            type: string
+            maxLength: 100
+        - name: limit
+          in: query
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 50
+            default: 20
+      responses:
+        "200":
+          description: The product, or one page of search results
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ProductQueryResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /products/{productId}:
+    get:
+      operationId: getProduct
+      tags:
+        - products
+      summary: Get a product with its alternatives
+      parameters:
+        - name: productId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: The product
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Product"
+        default:
+          $ref: "#/components/responses/Error"
+  /products/{productId}/food:
+    put:
+      operationId: setProductFood
+      tags:
+        - products
+      summary: Choose the catalog food that a product is estimated as, for this user
+        only
+      parameters:
+        - name: productId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - foodId
+              properties:
+                foodId:
+                  type: string
+                  minLength: 1
+                  maxLength: 80
+      responses:
+        "200":
+          description: The product with its new estimate
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Product"
+        default:
+          $ref: "#/components/responses/Error"
+  /scans:
+    get:
+      operationId: listScans
+      tags:
+        - scans
+      summary: List the user's scan history, newest first
+      parameters:
+        - name: q
+          in: query
+          schema:
+            type: string
+            maxLength: 100
+        - name: grade
+          in: query
+          schema:
+            type: array
+            maxItems: 6
+            items:
+              $ref: "#/components/schemas/Grade"
+        - name: source
+          in: query
+          schema:
+            $ref: "#/components/schemas/ScanSource"
+        - name: cursor
+          in: query
+          schema:
+            type: string
+            maxLength: 100
+        - name: limit
+          in: query
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 100
+            default: 20
+      responses:
+        "200":
+          description: One page of the history
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ScanPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createScan
+      tags:
+        - scans
+      summary: Look up a product and add it to the history
+      description: Takes exactly one of `barcode` and `productId`. An unknown product
+        gives 404 and stores nothing. Replaying an `id` stores nothing more, and
+        a deleted scan is restored by sending it again.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ScanInput"
+      responses:
+        "201":
+          description: The scan and its product
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ScanResult"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: clearScans
+      tags:
+        - scans
+      summary: Delete the user's whole history
+      responses:
+        "204":
+          description: The history is empty
+        default:
+          $ref: "#/components/responses/Error"
+  /scans/summary:
+    get:
+      operationId: getScanSummary
+      tags:
+        - scans
+      summary: Count the distinct products in the history by grade
+      responses:
+        "200":
+          description: The summary
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ScanSummary"
+        default:
+          $ref: "#/components/responses/Error"
+  /scans/{scanId}:
+    delete:
+      operationId: deleteScan
+      tags:
+        - scans
+      summary: Delete one scan; deleting an absent scan succeeds
+      parameters:
+        - name: scanId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "204":
+          description: The scan is gone
+        default:
+          $ref: "#/components/responses/Error"
 components:
   securitySchemes:
     bearerAuth:
@@ -323,3 +537,269 @@ components:
           type: string
         user:
           $ref: "#/components/schemas/User"
+    BarcodeSymbology:
+      type: string
+      description: The type that the scanner reported. It tells UPC-E from EAN-8; omit
+        it for a typed code.
+      enum:
+        - ean13
+        - ean8
+        - upc_a
+        - upc_e
+    ProductPackageUnit:
+      type: string
+      enum:
+        - gram
+        - milliliter
+        - piece
+    ProductPackageSize:
+      type: object
+      required:
+        - quantity
+        - unit
+      properties:
+        quantity:
+          type: number
+          format: double
+        unit:
+          $ref: "#/components/schemas/ProductPackageUnit"
+    ProductSummary:
+      type: object
+      description: A branded product, or a generic catalog food, which has no barcode.
+      required:
+        - id
+        - barcode
+        - name
+        - brand
+        - foodId
+        - illustration
+        - grade
+        - co2Kg
+        - co2KgPerUnit
+        - massKg
+        - packageSize
+        - foodName
+        - proxyName
+        - impacts
+        - certifications
+      properties:
+        id:
+          type: string
+          format: uuid
+        barcode:
+          type: string
+          nullable: true
+        name:
+          type: string
+        brand:
+          type: string
+          nullable: true
+        foodId:
+          type: string
+          nullable: true
+        illustration:
+          type: string
+          nullable: true
+        grade:
+          $ref: "#/components/schemas/NullableGrade"
+        co2Kg:
+          type: number
+          format: double
+          nullable: true
+          description: kg CO2e per kg
+        co2KgPerUnit:
+          type: number
+          format: double
+          nullable: true
+          description: kg CO2e per package
+        massKg:
+          type: number
+          format: double
+          nullable: true
+          description: Mass of one package
+        packageSize:
+          description: Null if the product states none; the figures then assume the food's
+            typical package.
+          nullable: true
+          allOf:
+            - $ref: "#/components/schemas/ProductPackageSize"
+        foodName:
+          type: string
+          nullable: true
+          description: The catalog food that the figures describe
+        proxyName:
+          type: string
+          nullable: true
+          description: The source row when it is another food
+        impacts:
+          type: array
+          items:
+            $ref: "#/components/schemas/Impact"
+        certifications:
+          type: array
+          items:
+            type: string
+    ProductAlternative:
+      type: object
+      required:
+        - product
+        - equivalentCo2Kg
+        - savedCo2Kg
+        - tip
+      properties:
+        product:
+          $ref: "#/components/schemas/ProductSummary"
+        equivalentCo2Kg:
+          type: number
+          format: double
+          description: kg CO2e of the amount that replaces one package of the original
+        savedCo2Kg:
+          type: number
+          format: double
+        tip:
+          type: string
+    Product:
+      allOf:
+        - $ref: "#/components/schemas/ProductSummary"
+        - type: object
+          required:
+            - alternativeIds
+            - alternatives
+          properties:
+            alternativeIds:
+              type: array
+              items:
+                type: string
+                format: uuid
+            alternatives:
+              type: array
+              items:
+                $ref: "#/components/schemas/ProductAlternative"
+    ProductPage:
+      type: object
+      required:
+        - products
+        - nextCursor
+      properties:
+        products:
+          type: array
+          items:
+            $ref: "#/components/schemas/ProductSummary"
+        nextCursor:
+          type: string
+          nullable: true
+    ProductQueryResult:
+      oneOf:
+        - $ref: "#/components/schemas/Product"
+        - $ref: "#/components/schemas/ProductPage"
+    ScanSource:
+      type: string
+      enum:
+        - barcode
+        - search
+    ScanInput:
+      type: object
+      required:
+        - id
+        - source
+      properties:
+        id:
+          type: string
+          format: uuid
+        source:
+          $ref: "#/components/schemas/ScanSource"
+        barcode:
+          type: string
+          minLength: 1
+          maxLength: 64
+        symbology:
+          $ref: "#/components/schemas/BarcodeSymbology"
+        productId:
+          type: string
+          format: uuid
+        scannedAt:
+          type: string
+          format: date-time
+          description: The time of the scan, capped at the server's time, which is the
+            default
+    ScanRecord:
+      type: object
+      required:
+        - id
+        - productId
+        - scannedAt
+        - source
+        - scanCount
+        - product
+      properties:
+        id:
+          type: string
+          format: uuid
+        productId:
+          type: string
+          format: uuid
+        scannedAt:
+          type: string
+          format: date-time
+        source:
+          $ref: "#/components/schemas/ScanSource"
+        scanCount:
+          type: integer
+          description: How many of the user's scans are of this product
+        product:
+          $ref: "#/components/schemas/ProductSummary"
+    ScanResult:
+      type: object
+      required:
+        - id
+        - scannedAt
+        - product
+      properties:
+        id:
+          type: string
+          format: uuid
+        scannedAt:
+          type: string
+          format: date-time
+        product:
+          $ref: "#/components/schemas/Product"
+    ScanPage:
+      type: object
+      required:
+        - scans
+        - nextCursor
+      properties:
+        scans:
+          type: array
+          items:
+            $ref: "#/components/schemas/ScanRecord"
+        nextCursor:
+          type: string
+          nullable: true
+    ScanGradeCount:
+      type: object
+      required:
+        - grade
+        - productCount
+      properties:
+        grade:
+          $ref: "#/components/schemas/Grade"
+        productCount:
+          type: integer
+    ScanSummary:
+      type: object
+      required:
+        - scanCount
+        - productCount
+        - grades
+      properties:
+        scanCount:
+          type: integer
+        productCount:
+          type: integer
+          description: Distinct products with or without a grade
+        grades:
+          type: array
+          description: One entry for each grade, A to F
+          items:
+            $ref: "#/components/schemas/ScanGradeCount"
