@@ -3,3 +3,4 @@ export { getTileRadius, motion, radii, shadows, sizes, spacing } from './metrics
 export { createThemedStyles, ThemeProvider, useTheme, type ThemePreference } from './ThemeProvider';
 export { fontFamilies, typography, type TextVariant } from './typography';
 export { useAppFonts } from './useAppFonts';
+export { getIllustration } from './illustrations';
