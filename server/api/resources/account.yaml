@@ -23,6 +23,23 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/User' }
         default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteCurrentUser
+      summary: Deletes the account with everything it owns, and ends its sessions.
+      responses:
+        '204': { description: The account was deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /me/export:
+    get:
+      operationId: exportUserData
+      summary: Returns everything that is stored about the user, with one property per feature.
+      responses:
+        '200':
+          description: The user's data.
+          content:
+            application/json:
+              schema: { type: object, additionalProperties: true }
+        default: { $ref: '#/components/responses/Error' }
 components:
   schemas:
     Language:

@@ -23,6 +23,7 @@ func (s *Sandbox) NewRouter() *gin.Engine {
 		AllowWebSockets: true,
 		MaxAge:          time.Hour,
 	}))
+	router.POST("/dev/identity-tokens/:provider", s.issueSampleCredential)
 	loopbackRoutes := router.Group("", requireLoopbackClient)
 	loopbackRoutes.GET("/dev/sign-in-code", s.getSignInCode)
 	s.registerListRoutes(loopbackRoutes)

@@ -5,11 +5,13 @@ import (
 
 	"punnet/server/internal/account"
 	"punnet/server/internal/httpapi/generated"
+	"punnet/server/internal/userdata"
 )
 
 // AccountHandler serves /me.
 type AccountHandler struct {
 	Accounts *account.Service
+	UserData *userdata.Service
 	Features []string
 }
 
@@ -36,6 +38,25 @@ func (h *AccountHandler) UpdateCurrentUser(ctx context.Context, request generate
 		return nil, err
 	}
 	return generated.UpdateCurrentUser200JSONResponse(toAPIUser(user, h.Features)), nil
+}
+
+// DeleteCurrentUser implements DELETE /me.
+func (h *AccountHandler) DeleteCurrentUser(ctx context.Context, _ generated.DeleteCurrentUserRequestObject) (generated.DeleteCurrentUserResponseObject, error) {
+	if err := h.UserData.DeleteUser(ctx, getUser(ctx).ID); err != nil {
+		return nil, err
+	}
+	return generated.DeleteCurrentUser204Response{}, nil
+}
+
+// ExportUserData implements GET /me/export.
+func (h *AccountHandler) ExportUserData(ctx context.Context, _ generated.ExportUserDataRequestObject) (generated.ExportUserDataResponseObject, error) {
+	user := getUser(ctx)
+	sections, err := h.UserData.ExportSections(ctx, user)
+	if err != nil {
+		return nil, err
+	}
+	sections["account"] = toAPIUser(user, h.Features)
+	return generated.ExportUserData200JSONResponse(sections), nil
 }
 
 func toAPIUser(user account.User, features []string) generated.User {
