@@ -1,50 +1,184 @@
 package catalog
 
 import (
+	"slices"
 	"strings"
 
 	"punnet/server/internal/locale"
+	"punnet/server/internal/quantity"
 )
 
-type nameIndex struct{ foodsByName map[string]*Food }
-
-func newNameIndex(foods []*Food) *nameIndex {
-	index := &nameIndex{foodsByName: map[string]*Food{}}
-	for _, food := range foods {
-		for _, names := range food.getNamesByDialect() {
-			for _, name := range names {
-				index.foodsByName[NormalizeName(name)] = food
-			}
-		}
-	}
-	return index
-}
-
-// NormalizeName returns a key that is equal for names that differ only in case,
-// accents, punctuation or plural. Use it to find duplicates and to key corrections.
-func NormalizeName(name string) string {
-	return strings.TrimSuffix(strings.ToLower(strings.TrimSpace(name)), "s")
-}
+// maxMatchedWordCount bounds the work on one name. The food is named well before it.
+const maxMatchedWordCount = 40
 
 // Match returns the food that name denotes, or nil if none does with confidence.
 // Both languages are understood in every locale; userLocale decides conflicts.
-func (c *Catalog) Match(name string, _ locale.Locale) *Food {
-	return c.names.foodsByName[NormalizeName(name)]
+func (c *Catalog) Match(name string, userLocale locale.Locale) *Food {
+	return c.MatchLine(quantity.Line{Name: name}, userLocale)
 }
 
-// Search returns up to limit foods for a partly typed query, best first.
-func (c *Catalog) Search(query string, userLocale locale.Locale, limit int) []*Food {
-	foods := []*Food{}
-	for _, food := range c.foods {
-		if len(foods) < limit && strings.Contains(NormalizeName(food.GetName(userLocale)), NormalizeName(query)) {
-			foods = append(foods, food)
+// MatchLine is Match with the amount as further evidence: "2 cans" of tomatoes
+// are canned, and "1 tsp" of coriander is ground.
+func (c *Catalog) MatchLine(line quantity.Line, userLocale locale.Locale) *Food {
+	words := splitWords(line.Name)
+	nameMatcher := matcher{
+		index:    c.names,
+		text:     strings.ToLower(line.Name),
+		words:    words[:min(len(words), maxMatchedWordCount)],
+		amount:   line.Amount,
+		dialect:  getDialect(userLocale),
+		language: userLocale.Language,
+	}
+	nameMatcher.annotateWords()
+	return nameMatcher.matchClauses()
+}
+
+// matcher matches one name. It splits the name into clauses, finds the head of
+// the first clause that names a food (head.go), and lets the other words refine
+// or refuse that food (refine.go).
+type matcher struct {
+	index *nameIndex
+	// text is the name in lower case, with its accents.
+	text    string
+	words   []word
+	amount  quantity.Amount
+	dialect dialect
+	// language is the user's, unless the words are clearly in the other one.
+	language locale.Language
+}
+
+// annotateWords corrects typing errors, marks negated words and detects the language.
+func (m *matcher) annotateWords() {
+	foreignLead := 0
+	for index, current := range m.words {
+		languages, isKnown := m.index.languagesByStem[current.stem]
+		if !isKnown && current.class == 0 && !m.isCompoundPart(index) {
+			m.words[index] = m.index.speller.correctWord(current)
+			languages = m.index.languagesByStem[m.words[index].stem]
+		}
+		if current.stem != "" && languages.isEnglish != languages.isFrench && languages.isFrench != (m.language == locale.French) {
+			foreignLead++
+		} else if current.class == 0 && (!languages.isEnglish || !languages.isFrench) {
+			foreignLead--
+		}
+		if (index > 0 && m.words[index-1].is(classNegation)) || (index+1 < len(m.words) && m.words[index+1].text == "free" && !m.isFreeRange(index+1)) {
+			m.words[index].class |= classNegated
 		}
 	}
-	return foods
+	if foreignLead > 0 {
+		m.language = getOtherLanguage(m.language)
+	}
 }
 
-// FindNearest returns up to limit foods with figures whose names resemble a
-// query that Match does not know, nearest first. It may return none.
-func (c *Catalog) FindNearest(query string, userLocale locale.Locale, limit int) []*Food {
-	return c.Search(query, userLocale, limit)
+// isCompoundPart reports whether a word forms a known one with a neighbor, as in "chick peas".
+func (m *matcher) isCompoundPart(index int) bool {
+	for start := max(index-1, 0); start <= index && start+1 < len(m.words); start++ {
+		if _, isKnown := m.index.languagesByStem[m.words[start].stem+m.words[start+1].stem]; isKnown && m.words[start].stem != "" && m.words[start+1].stem != "" {
+			return true
+		}
+	}
+	return false
+}
+
+func (m *matcher) isFreeRange(index int) bool {
+	return index+1 < len(m.words) && (m.words[index+1].text == "range" || m.words[index+1].text == "run")
+}
+
+func getOtherLanguage(language locale.Language) locale.Language {
+	if language == locale.French {
+		return locale.English
+	}
+	return locale.French
+}
+
+// matchClauses matches the first clause that names a food. Text in parentheses
+// comes last, as it mostly holds remarks.
+func (m *matcher) matchClauses() *Food {
+	clauses := splitClauses(m.words)
+	if len(clauses) > 1 {
+		if whole := m.findAlias(m.words, m.language); whole != nil {
+			return whole.food
+		}
+	}
+	for index, clause := range clauses {
+		if found := m.matchClause(clause); found.food != nil {
+			return m.refineFood(found, clauses[index+1:])
+		}
+	}
+	return nil
+}
+
+// splitClauses returns the runs of words between commas, then those in parentheses.
+func splitClauses(words []word) [][]word {
+	if !slices.ContainsFunc(words, func(current word) bool { return current.is(classPunctuation) }) {
+		return [][]word{words}
+	}
+	clauses, enclosedClauses := [][]word{nil}, [][]word(nil)
+	depth := 0
+	for _, current := range words {
+		target := &clauses
+		if depth > 0 || current.text == "(" {
+			target = &enclosedClauses
+		}
+		switch current.text {
+		case "(":
+			depth++
+			*target = append(*target, nil)
+		case ")":
+			depth = max(depth-1, 0)
+		case ",":
+			*target = append(*target, nil)
+		default:
+			(*target)[len(*target)-1] = append((*target)[len(*target)-1], current)
+		}
+	}
+	return append(clauses, enclosedClauses...)
+}
+
+// matchClause handles the conjunctions and prepositions of one clause.
+func (m *matcher) matchClause(words []word) head {
+	splitIndex := slices.IndexFunc(words, func(current word) bool { return current.is(classConjunction | classPreposition) })
+	whole := m.findHead(words)
+	if splitIndex < 0 || (whole.start <= splitIndex && splitIndex < whole.end) {
+		return whole
+	}
+	before, after := words[:splitIndex], words[splitIndex+1:]
+	first := m.findHead(before)
+	if words[splitIndex].is(classPreposition) {
+		// In "ready to eat apricots" the preposition is part of a descriptor.
+		isDescriptor := len(before) > 0 && !slices.ContainsFunc(before, func(current word) bool { return !current.is(classSkippable) })
+		if first.food == nil && isDescriptor {
+			return m.matchClause(after)
+		}
+		return first
+	}
+	second := m.matchClause(after)
+	if shared := m.findSharedHead(before, first, second, words[splitIndex].stem == "and"); shared.food != nil {
+		return shared
+	}
+	if first.food != nil && (!first.isWeak || second.food == nil) {
+		return first
+	}
+	return second
+}
+
+// findSharedHead reads "chicken or vegetable stock" as chicken stock and "cheese
+// and onion crisps" as crisps, but not "butter or olive oil" as one food.
+func (m *matcher) findSharedHead(before []word, first, second head, isAnd bool) head {
+	if second.food == nil || second.language == locale.French || second.end < 2 || len(before) == 0 {
+		return head{}
+	}
+	for start := 1; start < second.end; start++ {
+		if shared := m.findHead(slices.Concat(before, second.words[start:])); shared.start < len(before) && shared.end > len(before) {
+			return shared
+		}
+	}
+	modifier := m.findHeadIn(second.words[:second.end-1], locale.English)
+	if first.food == nil || modifier.food == nil || first.food.Group == second.food.Group {
+		return head{}
+	}
+	if isAnd || modifier.food.Group == first.food.Group {
+		return m.findHead(slices.Concat(before, second.words[second.end-1:]))
+	}
+	return head{}
 }

@@ -57,7 +57,7 @@ func EstimateText(foods *catalog.Catalog, text string, userLocale locale.Locale)
 
 // EstimateLine matches and estimates a shopping list item whose name and amount are already separate.
 func EstimateLine(foods *catalog.Catalog, line quantity.Line, userLocale locale.Locale) Estimate {
-	estimate := EstimateFood(foods.Match(line.Name, userLocale), line.Amount, userLocale.Region)
+	estimate := EstimateFood(foods.MatchLine(line, userLocale), line.Amount, userLocale.Region)
 	estimate.Name = line.Name
 	return estimate
 }
@@ -75,7 +75,7 @@ func EstimateFood(food *catalog.Food, amount quantity.Amount, region string) Est
 // on a list, "water" is tap water and a missing amount is a small portion.
 func EstimateIngredientText(foods *catalog.Catalog, text string, userLocale locale.Locale) Estimate {
 	line := quantity.Parse(text, userLocale)
-	estimate := EstimateIngredient(foods.Match(line.Name, userLocale), line.Amount, userLocale.Region)
+	estimate := EstimateIngredient(foods.MatchLine(line, userLocale), line.Amount, userLocale.Region)
 	estimate.Name = line.Name
 	return estimate
 }
