@@ -1,6 +1,7 @@
 package catalog
 
 import (
+	"bytes"
 	"embed"
 	"errors"
 	"fmt"
@@ -9,7 +10,7 @@ import (
 	"strings"
 	"sync"
 
-	"github.com/goccy/go-yaml"
+	"go.yaml.in/yaml/v3"
 
 	"punnet/server/internal/locale"
 )
@@ -101,7 +102,9 @@ func readRecords[Record any](files fs.FS, directory string, visit func(Group, *R
 			return fmt.Errorf("read %s: %w", filePath, err)
 		}
 		var records []Record
-		if err := yaml.UnmarshalWithOptions(content, &records, yaml.Strict()); err != nil {
+		decoder := yaml.NewDecoder(bytes.NewReader(content))
+		decoder.KnownFields(true)
+		if err := decoder.Decode(&records); err != nil {
 			return fmt.Errorf("parse %s: %w", filePath, err)
 		}
 		group := Group(strings.TrimSuffix(path.Base(filePath), ".yaml"))
@@ -129,7 +132,7 @@ func (c *Catalog) addFood(food *Food) error {
 	c.foods = append(c.foods, food)
 	errs := []error{insertUnique(c.foodsByID, food.ID, food)}
 	for _, tag := range food.CategoryTags {
-		c.foodsByCategoryTag[tag] = food
+		errs = append(errs, insertUnique(c.foodsByCategoryTag, tag, food))
 	}
 	return errors.Join(errs...)
 }
@@ -139,8 +142,7 @@ func (c *Catalog) resolveSwaps(record *swapSetRecord) ([]Swap, error) {
 	for _, option := range record.Options {
 		target := c.foodsByID[option.TargetID]
 		if target == nil {
-			// The two halves of the data land separately; the validation test checks the targets.
-			continue
+			return nil, fmt.Errorf("swap set %q: unknown target %q", record.ID, option.TargetID)
 		}
 		swaps = append(swaps, Swap{Target: target, Ratio: option.Ratio, Tip: option.Tip, Dishes: option.Dishes})
 	}
