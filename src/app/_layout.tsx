@@ -1,7 +1,24 @@
-import '@/i18n';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
 
-import { Stack } from 'expo-router';
+import { AppProviders } from '@/components/app/AppProviders';
+import { RootStack } from '@/components/app/RootStack';
+import { useAppStartup } from '@/hooks/useAppStartup';
 
-export default function RootLayout() {
-  return <Stack screenOptions={{ headerShown: false }} />;
+void SplashScreen.preventAutoHideAsync();
+
+export default function RootLayout(): ReactNode {
+  const isReady = useAppStartup();
+
+  useEffect(() => {
+    if (isReady) {
+      SplashScreen.hide();
+    }
+  }, [isReady]);
+
+  return isReady ? (
+    <AppProviders>
+      <RootStack />
+    </AppProviders>
+  ) : null;
 }

@@ -1,0 +1,19 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { updateCurrentUser, type UserUpdate } from '@/api/generated';
+import { callApi } from '@/api/request';
+import { useServices } from '@/services/context';
+import { saveSessionUser } from '@/stores/session';
+
+export function useUpdateUser() {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: UserUpdate) => callApi(updateCurrentUser({ body })),
+    onSuccess: async (user) => {
+      await saveSessionUser(services, user);
+      // Responses depend on the user's language, region, units and exclusions.
+      void queryClient.invalidateQueries();
+    },
+  });
+}
