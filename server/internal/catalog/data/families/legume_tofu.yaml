@@ -64,13 +64,13 @@
     - {en: 'It cooks faster than meat, so keep an eye on it.', fr: 'La cuisson est plus rapide que pour la viande : surveillez-la.'}
     - {en: 'Keep a pack in reserve for quick dinners.', fr: 'Gardez-en un paquet d’avance pour les dîners pressés.'}
 
-- id: dip
+- id: falafel
   notes:
-    ingredients: {en: 'The main ingredient, plus oil', fr: 'L’ingrédient principal, et de l’huile'}
-    packaging: {en: 'Pot or tub with a lid', fr: 'Pot avec couvercle ou opercule'}
-    sourcing: {en: 'Chilled transport and shop fridges', fr: 'Transport réfrigéré et rayon frais'}
-    manufacturing: {en: 'Blending and chilling', fr: 'Mixage et réfrigération'}
+    ingredients: {en: 'Chickpeas or fava beans, and frying oil', fr: 'Des pois chiches ou des fèves, et de l’huile de friture'}
+    packaging: {en: 'Box, tray or bag', fr: 'Étui, barquette ou sachet'}
+    sourcing: {en: 'Kept chilled or frozen all the way', fr: 'Chaîne du froid de bout en bout'}
+    manufacturing: {en: 'Grinding, shaping and frying', fr: 'Broyage, formage et friture'}
   actions:
-    - {en: 'Use it in sandwiches in place of deli meat.', fr: 'Dans un sandwich, il remplace la charcuterie.'}
-    - {en: 'Serve it with vegetables that need using up.', fr: 'Servez-le avec les légumes à finir.'}
-    - {en: 'Keep it covered, and finish it within a few days.', fr: 'Gardez-le couvert, et finissez-le en quelques jours.'}
+    - {en: 'Use them in place of meatballs in a pita or a bowl.', fr: 'Ils remplacent les boulettes de viande dans un pita ou un bol.'}
+    - {en: 'For a small batch, an air fryer uses less energy than the oven.', fr: 'Pour une petite quantité, la friteuse à air consomme moins que le four.'}
+    - {en: 'Crumble leftovers over a salad.', fr: 'Émiettez les restes sur une salade.'}

@@ -119,6 +119,17 @@
     - {en: 'Heat just the bowl you need.', fr: 'Ne réchauffez que le bol qu’il vous faut.'}
     - {en: 'Freeze what is left, or use it as a sauce.', fr: 'Congelez le reste, ou servez-vous-en comme sauce.'}
 
+- id: dip
+  notes:
+    ingredients: {en: 'The main ingredient, plus oil', fr: 'L’ingrédient principal, et de l’huile'}
+    packaging: {en: 'Pot or tub with a lid', fr: 'Pot avec couvercle ou opercule'}
+    sourcing: {en: 'Chilled transport and shop fridges', fr: 'Transport réfrigéré et rayon frais'}
+    manufacturing: {en: 'Blending and chilling', fr: 'Mixage et réfrigération'}
+  actions:
+    - {en: 'Use it in sandwiches in place of deli meat.', fr: 'Dans un sandwich, il remplace la charcuterie.'}
+    - {en: 'Serve it with vegetables that need using up.', fr: 'Servez-le avec les légumes à finir.'}
+    - {en: 'Keep it covered, and finish it within a few days.', fr: 'Gardez-le couvert, et finissez-le en quelques jours.'}
+
 - id: deli-salad
   notes:
     ingredients: {en: 'The dressing, and any meat, fish or cheese', fr: 'La sauce, et la viande, le poisson ou le fromage'}

@@ -11,7 +11,10 @@
   density: 0.95
   packageGrams: 500
   categoryTags:
+    - en:ground-beef-preparations
     - en:ground-beef-steaks
+    - en:ground-meats
+    - en:ground-steaks
     - en:minced-beef-steak-with-10-fat
     - en:minced-beef-steak-with-15-fat
     - en:minced-beef-steak-with-5-fat
@@ -70,7 +73,7 @@
   agribalyse: {code: '6256', agriculture: 34.7, processing: 0.251, packaging: 0.401, transport: 0.321, retail: 0.0406}
   packageGrams: 450
   pieceGrams: 113
-  categoryTags: [en:minced-beef-steak-with-20-fat]
+  categoryTags: [en:beef-patties, en:minced-beef-steak-with-20-fat]
   swaps: beef-burger
 
 - id: beef-meatball
@@ -97,6 +100,7 @@
   proxy: {en: 'Beef merguez', fr: 'Merguez pur bœuf'}
   packageGrams: 450
   pieceGrams: 60
+  categoryTags: [en:beef-sausages]
   swaps: red-meat-sausage
 
 - id: beef-steak
@@ -110,7 +114,7 @@
   agribalyse: {code: '6201', agriculture: 28.3, processing: 0.116, packaging: 0.2, transport: 0.293, retail: 0.0406}
   packageGrams: 450
   pieceGrams: 225
-  categoryTags: [en:beef, en:beef-steaks]
+  categoryTags: [en:beef, en:beef-and-its-products, en:beef-steaks, en:steaks]
   swaps: beef-steak
 
 - id: sirloin-steak
@@ -252,6 +256,7 @@
   agribalyse: {code: '6201', agriculture: 28.3, processing: 0.116, packaging: 0.2, transport: 0.293, retail: 0.0406}
   proxy: {en: 'Beef steak', fr: 'Steak de bœuf'}
   packageGrams: 450
+  categoryTags: [en:deer-fresh-meat, en:venison]
 
 - id: stewing-beef
   en: [Stewing beef, beef stew meat, stew meat, beef cube, beef chunk]
@@ -387,7 +392,7 @@
   agribalyse: {code: '6521', agriculture: 22.5, processing: 0.109, packaging: 0.2, transport: 0.286, retail: 0.0406}
   packageGrams: 400
   pieceGrams: 130
-  categoryTags: [en:breaded-veal-cutlets, en:veal-escalopes, en:veal-fillets, en:veal-tenderloins]
+  categoryTags: [en:breaded-veal-cutlets, en:veal-escalopes, en:veal-fillets, en:veal-meat, en:veal-tenderloins]
   swaps: veal-cutlet
 
 - id: veal-chop
@@ -400,7 +405,7 @@
   agribalyse: {code: '6510', agriculture: 18, processing: 0.04736, packaging: 0.2008, transport: 0.272, retail: 0.04064}
   packageGrams: 400
   pieceGrams: 250
-  categoryTags: [en:veal-chop]
+  categoryTags: [en:veal-chop, en:veal-loin]
   swaps: beef-steak
 
 - id: veal-roast
@@ -566,7 +571,13 @@
   contains: [meat]
   agribalyse: {code: '40202', agriculture: 22.4, processing: 0.0527, packaging: 0.2, transport: 0.277, retail: 0.0406}
   packageGrams: 1200
-  categoryTags: [en:beef-tongues]
+  categoryTags:
+    - en:beef-heart
+    - en:beef-tongues
+    - en:beef-tongues-in-sauce
+    - en:calf-tongue
+    - en:ox-muzzle-in-salad-dressing-sauce
+    - en:veal-heart
   swaps: beef-stew
 
 - id: tripe
@@ -607,3 +618,4 @@
   proxy: {en: 'Calf’s foot', fr: 'Pied de veau'}
   packageGrams: 400
   pieceGrams: 150
+  categoryTags: [en:calf-foot]

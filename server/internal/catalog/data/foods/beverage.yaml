@@ -200,9 +200,11 @@
   packageGrams: 1050
   unitGrams: {bottle: 1050}
   categoryTags:
+    - en:fruit-and-vegetable-juices
     - en:fruit-juice-mixed-apple-base-standard
     - en:fruit-juices
     - en:fruit-nectars
+    - en:juices-and-nectars
     - en:mixed-fruits-pure-multivitamin-juice
     - en:multifruit-juices
     - en:multifruit-nectars
@@ -220,7 +222,7 @@
   density: 1.03
   packageGrams: 1050
   unitGrams: {bottle: 1050}
-  categoryTags: [en:pure-tomato-juices]
+  categoryTags: [en:pure-tomato-juices, en:tomato-juices, en:vegetable-juices]
 
 - id: carrot-juice
   en: [Carrot juice]
@@ -232,7 +234,7 @@
   density: 1
   packageGrams: 1050
   unitGrams: {bottle: 1050}
-  categoryTags: [en:pure-carrot-juices]
+  categoryTags: [en:carrot-juices, en:pure-carrot-juices]
 
 - id: beet-juice
   en: [Beet juice]
@@ -270,6 +272,7 @@
   density: 1.01
   packageGrams: 1050
   unitGrams: {bottle: 1050}
+  categoryTags: [en:coconut-waters]
 
 - id: cola
   en: [Cola, coke, coca-cola, pepsi, soda, pop, soft drink, soda pop, dr pepper]
@@ -301,7 +304,10 @@
   density: 1
   packageGrams: 1500
   unitGrams: {can: 350, bottle: 1500}
-  categoryTags: [en:diet-cola-soft-drink, en:sugar-free-colas-with-artificial-sweeteners-and-without-caffeine]
+  categoryTags:
+    - en:diet-cola-soft-drink
+    - en:diet-sodas
+    - en:sugar-free-colas-with-artificial-sweeteners-and-without-caffeine
 
 - id: lemon-lime-soda
   en: [Lemon-lime soda, sprite, '7up', '7-up', sparkling lemonade]
@@ -441,7 +447,7 @@
   agribalyse: {code: '18352', agriculture: 0.0808, processing: 0.000295, packaging: 0.363, transport: 0.197, retail: 0.0363}
   density: 1.04
   packageGrams: 260
-  unitGrams: {can: 260, bottle: 1500}
+  unitGrams: {can: 260, bottle: 500}
   categoryTags:
     - en:energy-drink-with-sugar
     - en:energy-drink-without-sugar-and-with-artificial-sweeteners
@@ -545,7 +551,7 @@
 - id: hard-cider
   en: [Hard cider, cider, dry cider, perry]
   gb: [Cider]
-  fr: [Cidre, cidre brut, cidre doux, poiré]
+  fr: [Cidre, cidre brut, cidre doux, cidre de poire]
   family: cider
   aisle: drinks
   illustration: beer-mug
@@ -586,7 +592,7 @@
   packageGrams: 750
   pieceGrams: 750
   unitGrams: {bottle: 750}
-  categoryTags: [en:red-wines, en:wines]
+  categoryTags: [en:red-wines, en:wines, en:wines-from-france]
 
 - id: white-wine
   en: [White wine, dry white wine, chardonnay, sauvignon blanc, pinot grigio, riesling, cooking wine]
@@ -599,10 +605,10 @@
   packageGrams: 750
   pieceGrams: 750
   unitGrams: {bottle: 750}
-  categoryTags: [en:dry-white-wines, en:white-wines, en:wines-from-france]
+  categoryTags: [en:dry-white-wines, en:white-wines]
 
 - id: rose-wine
-  en: [Rosé wine, rosé]
+  en: [Rosé wine, rosé, blush wine]
   fr: [Vin rosé, rosé]
   family: wine
   aisle: drinks
@@ -625,7 +631,7 @@
   packageGrams: 750
   pieceGrams: 750
   unitGrams: {bottle: 750}
-  categoryTags: [en:sparkling-white-wine, en:white-sparkling-flavoured-wines]
+  categoryTags: [en:sparkling-fruit-wine, en:sparkling-white-wine, en:white-sparkling-flavoured-wines]
 
 - id: champagne
   en: [Champagne]
@@ -742,7 +748,7 @@
   packageGrams: 660
   pieceGrams: 660
   unitGrams: {bottle: 660}
-  categoryTags: [en:vodka]
+  categoryTags: [en:distilled-beverages, en:hard-liquors, en:vodka]
 
 - id: gin
   en: [Gin]
@@ -834,7 +840,7 @@
   packageGrams: 660
   pieceGrams: 660
   unitGrams: {bottle: 660}
-  categoryTags: [en:pastis]
+  categoryTags: [en:distilled-anis, en:pastis]
 
 - id: orange-liqueur
   en: [Orange liqueur, triple sec, cointreau, grand marnier, curaçao]
@@ -847,7 +853,6 @@
   packageGrams: 750
   pieceGrams: 750
   unitGrams: {bottle: 750}
-  categoryTags: [en:liqueurs]
 
 - id: liqueur
   en: [Liqueur, limoncello, elderflower liqueur, crème de menthe, chartreuse, maraschino liqueur, crème de cacao]
@@ -860,6 +865,7 @@
   packageGrams: 750
   pieceGrams: 750
   unitGrams: {bottle: 750}
+  categoryTags: [en:liqueurs]
 
 - id: coffee-liqueur
   en: [Coffee liqueur, kahlúa, tia maria]
@@ -937,4 +943,12 @@
   packageGrams: 750
   pieceGrams: 750
   unitGrams: {bottle: 750}
-  categoryTags: [en:punch-cocktail-with-16-alcohol, en:punchs, en:rum-based-cocktail, en:whiskey-based-cocktail]
+  categoryTags:
+    - en:alcohol-free-cocktails
+    - en:kir
+    - en:kir-royal
+    - en:premixed-alcoholic-beverages
+    - en:punch-cocktail-with-16-alcohol
+    - en:punchs
+    - en:rum-based-cocktail
+    - en:whiskey-based-cocktail

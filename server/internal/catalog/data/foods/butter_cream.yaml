@@ -41,6 +41,8 @@
   density: 0.96
   packageGrams: 250
   categoryTags:
+    - en:dairy-fat-20-fat-light-spreadable-unsalted
+    - en:dairy-fat-25-fat-light-spreadable-unsalted
     - en:light-butter
     - en:light-unsalted-butter-with-60-62-fat
     - en:lightly-salted-light-butter-with-60-62-fat
@@ -114,6 +116,7 @@
   proxy: {en: 'Extra-light cream', fr: 'Crème légère à 8 %'}
   density: 1.02
   packageGrams: 480
+  categoryTags: [en:uht-compound-dairy-creams-with-4-to-8-fat]
   swaps: coffee-cream
 
 - id: coffee-creamer

@@ -15,7 +15,7 @@
 - id: shredded-cheese
   en: [Shredded cheese, grated cheese, mexican cheese blend, mexican blend cheese, cheese blend, italian cheese blend]
   gb: [Grated cheese]
-  fr: [Fromage râpé, emmental râpé, gruyère râpé, râpé]
+  fr: [Fromage râpé, emmental râpé, gruyère râpé]
   family: hard-cheese
   aisle: dairy_eggs
   illustration: cheese-wedge
@@ -302,6 +302,21 @@
     - en:sheep-s-milk-cheeses
   swaps: semi-soft-cheese
 
+- id: assorted-cheese
+  en: [Assorted cheese, cheese board, cheese platter, cheese selection]
+  fr: [Fromages assortis, plateau de fromages]
+  family: hard-cheese
+  aisle: dairy_eggs
+  illustration: cheese-wedge
+  contains: [dairy]
+  agribalyse: {code: '12758', agriculture: 4.94, processing: 0.246, packaging: 0.338, transport: 0.24, retail: 0.0369}
+  proxy: {en: 'Tomme', fr: 'Tomme'}
+  density: 0.48
+  packageGrams: 250
+  unitGrams: {slice: 25}
+  categoryTags: [en:cheeses]
+  swaps: semi-soft-cheese
+
 - id: tomme
   en: [Tomme]
   fr: [Tomme, tomme de Savoie, tome]
@@ -488,7 +503,7 @@
   packageGrams: 250
   pieceGrams: 250
   unitGrams: {slice: 25}
-  categoryTags: [en:camemberts, en:camemberts-from-raw-cow-milk, en:cheeses, en:soft-ripened-cheese-with-bloomy-rind]
+  categoryTags: [en:camemberts, en:camemberts-from-raw-cow-milk, en:soft-ripened-cheese-with-bloomy-rind]
   swaps: soft-cheese
 
 - id: coulommiers
@@ -773,8 +788,10 @@
     - en:rocamadour
     - en:sainte-maure-de-touraine
     - en:selles-sur-cher
+    - en:soft-ripened-cheese-with-bloomy-rind-from-goat-s-milk
     - en:valencay-cheese
     - fr:chabichous-du-poitou
+    - fr:pelardon
   swaps: goat-cheese
 
 - id: feta
@@ -822,7 +839,7 @@
   density: 0.47
   packageGrams: 225
   pieceGrams: 125
-  unitGrams: {slice: 25}
+  unitGrams: {slice: 28}
   categoryTags: [en:mozzarella]
   swaps: mozzarella
 
@@ -838,7 +855,6 @@
   density: 0.47
   packageGrams: 125
   pieceGrams: 125
-  unitGrams: {slice: 25}
   swaps: mozzarella
 
 - id: string-cheese
@@ -852,7 +868,7 @@
   density: 0.47
   packageGrams: 225
   pieceGrams: 28
-  unitGrams: {slice: 25, stick: 28}
+  unitGrams: {stick: 28}
 
 - id: paneer
   en: [Paneer]
@@ -865,7 +881,6 @@
   proxy: {en: 'Mozzarella', fr: 'Mozzarella'}
   density: 0.6
   packageGrams: 225
-  unitGrams: {slice: 25}
   swaps: paneer
 
 - id: queso-fresco
@@ -879,7 +894,6 @@
   proxy: {en: 'Mozzarella', fr: 'Mozzarella'}
   density: 0.52
   packageGrams: 225
-  unitGrams: {slice: 25}
   swaps: feta
 
 - id: ricotta
@@ -893,7 +907,6 @@
   proxy: {en: 'Faisselle curd cheese', fr: 'Faisselle'}
   density: 1.04
   packageGrams: 250
-  unitGrams: {slice: 25}
   swaps: ricotta
 
 - id: faisselle
@@ -906,7 +919,6 @@
   agribalyse: {code: '19641', agriculture: 4.41, processing: 0.22, packaging: 0.241, transport: 0.333, retail: 0.0368}
   density: 1.04
   packageGrams: 500
-  unitGrams: {slice: 25}
   categoryTags: [en:faisselles]
   swaps: ricotta
 
@@ -921,7 +933,7 @@
   proxy: {en: 'Whole-milk fromage blanc', fr: 'Fromage blanc entier'}
   density: 0.95
   packageGrams: 450
-  unitGrams: {slice: 25}
+  categoryTags: [en:cottage-cheeses]
 
 - id: cream-cheese
   en: [Cream cheese, soft cheese, philadelphia, neufchatel cheese, cheese spread]
@@ -935,7 +947,6 @@
   agribalyse: {code: '12315', agriculture: 4.15, processing: 0.293, packaging: 0.431, transport: 0.246, retail: 0.0369}
   density: 0.98
   packageGrams: 225
-  unitGrams: {slice: 25}
   categoryTags:
     - en:cheese-spreads
     - en:cream-cheeses
@@ -953,7 +964,6 @@
   agribalyse: {code: '19530', agriculture: 4.15, processing: 0.293, packaging: 0.431, transport: 0.246, retail: 0.0369}
   density: 0.98
   packageGrams: 150
-  unitGrams: {slice: 25}
   categoryTags: [en:flavoured-uncured-soft-cheese-spreadable-with-around-30-40-fat]
   swaps: cream-cheese
 
@@ -968,7 +978,6 @@
   proxy: {en: 'Cream cheese', fr: 'Fromage frais à tartiner'}
   density: 0.98
   packageGrams: 250
-  unitGrams: {slice: 25}
   swaps: mascarpone
 
 - id: american-cheese
@@ -998,7 +1007,6 @@
   density: 0.47
   packageGrams: 200
   pieceGrams: 17
-  unitGrams: {slice: 25}
   categoryTags:
     - en:cubed-appetizer-cheese
     - en:processed-cheese-around-20-fat-in-wedges

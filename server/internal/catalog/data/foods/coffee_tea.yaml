@@ -72,6 +72,7 @@
   agribalyse: {code: '18152_1', agriculture: 0.89, processing: 4.05, packaging: 2.21, transport: 0.703, retail: 0.0155}
   density: 0.36
   packageGrams: 200
+  categoryTags: [en:instant-coffee-substitutes]
 
 - id: brewed-coffee
   en: [Brewed coffee, espresso, black coffee, strong coffee, cold brew, cold brew coffee, hot coffee, espresso shot,
@@ -84,7 +85,7 @@
   density: 1
   packageGrams: 500
   pieceGrams: 30
-  categoryTags: [en:coffee-without-sugar]
+  categoryTags: [en:coffee-without-sugar, en:decaffeinated-coffee-without-sugar, en:espresso-coffee-without-sugar]
 
 - id: iced-coffee
   en: [Iced coffee, latte, cappuccino, iced latte]
@@ -97,6 +98,7 @@
   proxy: {en: 'Chocolate milk', fr: 'Lait chocolaté'}
   density: 1.03
   packageGrams: 250
+  categoryTags: [en:coffee-drinks, en:latte]
 
 - id: black-tea
   en: [Black tea, tea, tea bag, teabag, english breakfast tea, earl grey, earl grey tea, loose leaf tea, chai,
@@ -110,7 +112,7 @@
   packageGrams: 125
   pieceGrams: 2
   unitGrams: {bag: 2}
-  categoryTags: [en:brewed-black-tea-without-sugar, en:teas]
+  categoryTags: [en:brewed-black-tea-without-sugar, en:tea-bags, en:teas]
 
 - id: green-tea
   en: [Green tea, jasmine tea, sencha, white tea]
@@ -188,4 +190,4 @@
   density: 1
   packageGrams: 500
   pieceGrams: 240
-  categoryTags: [en:brewed-tea-without-sugar, en:tea-bags]
+  categoryTags: [en:brewed-tea-without-sugar]

@@ -60,7 +60,7 @@
   density: 0.57
   packageGrams: 340
   pieceGrams: 57
-  categoryTags: [en:hard-boiled-egg]
+  categoryTags: [en:fried-egg, en:hard-boiled-egg, en:poached-eggs, en:soft-boiled-eggs]
 
 - id: duck-egg
   en: [Duck eggs]
@@ -97,4 +97,4 @@
   agribalyse: {code: '22013', agriculture: 5.39, processing: 0.625, packaging: 0.353, transport: 0.279, retail: 0.00746}
   density: 0.36
   packageGrams: 200
-  categoryTags: [en:egg-powder]
+  categoryTags: [en:egg-powder, en:egg-white-powder, en:egg-yolk-powder]

@@ -9,7 +9,7 @@
   packageGrams: 400
   pieceGrams: 150
   unitGrams: {fillet: 150}
-  categoryTags: [en:salmons, en:salmons-from-farming]
+  categoryTags: [en:salmon-carpaccio, en:salmons, en:salmons-from-farming]
   swaps: salmon
 
 - id: trout
@@ -50,7 +50,7 @@
   agribalyse: {code: '26037', agriculture: 5.5, processing: 0.2975, packaging: 0.9, transport: 1.12, retail: 0.0256}
   packageGrams: 150
   unitGrams: {slice: 25}
-  categoryTags: [en:smoked-salmons]
+  categoryTags: [en:smoked-fishes, en:smoked-salmons]
   swaps: smoked-salmon
 
 - id: smoked-trout
@@ -134,7 +134,14 @@
   packageGrams: 400
   pieceGrams: 170
   unitGrams: {fillet: 170}
-  categoryTags: [en:cods, en:lean-fishes]
+  categoryTags:
+    - en:cods
+    - en:common-dentex
+    - en:fish-on-skewer
+    - en:largehead-hairtail
+    - en:lean-fishes
+    - en:megrim
+    - en:spotted-wolffish
   swaps: white-fish
 
 - id: haddock
@@ -190,7 +197,7 @@
   packageGrams: 400
   pieceGrams: 400
   unitGrams: {fillet: 200}
-  categoryTags: [en:anglerfish]
+  categoryTags: [en:anglerfish, en:anglers]
   swaps: white-fish
 
 - id: plaice
@@ -236,7 +243,7 @@
 
 - id: ling
   en: [Ling, rock salmon, huss]
-  fr: [Julienne, lingue, roussette, saumonette]
+  fr: [Lingue, filet de julienne, roussette, saumonette]
   family: white-fish
   aisle: meat_fish
   illustration: fish
@@ -313,12 +320,12 @@
   packageGrams: 400
   pieceGrams: 160
   unitGrams: {fillet: 160}
-  categoryTags: [en:frozen-hake-fillet, en:hake, en:shallow-water-cape-hake]
+  categoryTags: [en:blue-grenadier, en:frozen-hake-fillet, en:hake, en:shallow-water-cape-hake]
   swaps: hake
 
 - id: coley
   en: [Coley, saithe]
-  fr: [Lieu noir, lieu]
+  fr: [Lieu noir, filet de lieu]
   family: white-fish
   aisle: meat_fish
   illustration: fish
@@ -341,7 +348,7 @@
   packageGrams: 400
   pieceGrams: 300
   unitGrams: {fillet: 120}
-  categoryTags: [en:common-sole]
+  categoryTags: [en:common-sole, en:tonguesole]
   swaps: hake
 
 - id: red-mullet
@@ -355,7 +362,11 @@
   packageGrams: 400
   pieceGrams: 180
   unitGrams: {fillet: 70}
-  categoryTags: [en:surmullet]
+  categoryTags:
+    - en:frozen-surmullet-with-skin
+    - en:frozen-surmullet-with-skin-from-senegal
+    - en:frozen-surmullet-with-skin-from-thailand
+    - en:surmullet
   swaps: hake
 
 - id: gurnard
@@ -397,7 +408,7 @@
   packageGrams: 400
   pieceGrams: 350
   unitGrams: {fillet: 120}
-  categoryTags: [en:farmed-gilthead-seabream]
+  categoryTags: [en:black-seabream, en:blackspot-seabream, en:farmed-gilthead-seabream, en:salema]
   swaps: sea-bass
 
 - id: turbot
@@ -444,7 +455,7 @@
 
 - id: perch
   en: [Perch, walleye, pike, zander, pickerel]
-  fr: [Perche, sandre, brochet, doré]
+  fr: [Perche, sandre, brochet, filet de doré]
   family: farmed-white-fish
   aisle: meat_fish
   illustration: fish
@@ -453,7 +464,21 @@
   packageGrams: 400
   pieceGrams: 120
   unitGrams: {fillet: 120}
-  categoryTags: [en:european-perch]
+  categoryTags: [en:european-perch, en:nile-perch]
+  swaps: mild-fish
+
+- id: eel
+  en: [Eel, conger eel]
+  fr: [Anguille, congre]
+  family: white-fish
+  aisle: meat_fish
+  illustration: fish
+  contains: [fish]
+  agribalyse: {code: '26127', agriculture: 10.3, processing: 0.0000577, packaging: 0.469, transport: 1.27, retail: 0.0406}
+  proxy: {en: 'Conger eel', fr: 'Congre'}
+  packageGrams: 400
+  unitGrams: {fillet: 200}
+  categoryTags: [en:eels]
   swaps: mild-fish
 
 - id: carp
@@ -467,7 +492,7 @@
   packageGrams: 400
   pieceGrams: 1200
   unitGrams: {fillet: 218}
-  categoryTags: [en:farmed-carp]
+  categoryTags: [en:carp, en:farmed-carp]
   swaps: mild-fish
 
 - id: tuna-steak
@@ -565,7 +590,15 @@
   packageGrams: 400
   pieceGrams: 300
   unitGrams: {fillet: 112}
-  categoryTags: [en:mackerel]
+  categoryTags:
+    - en:atlantic-chub-mackerel
+    - en:bigeye-scad
+    - en:horse-mackerel
+    - en:lean-horse-mackerel
+    - en:mackerel
+    - en:mackerels
+    - en:marinated-mackerel
+    - en:oily-horse-mackerel
 
 - id: fresh-sardine
   en: [Fresh sardines, whole sardine]
@@ -602,7 +635,7 @@
   contains: [fish]
   agribalyse: {code: '26083', agriculture: 0.776, processing: 0.0000577, packaging: 0.469, transport: 0.984, retail: 0.0406}
   packageGrams: 400
-  categoryTags: [en:pond-smelt]
+  categoryTags: [en:big-scale-sand-smelt-to-fry, en:bogue, en:european-sprat, en:garfish, en:pond-smelt]
 
 - id: pickled-herring
   en: [Pickled herring, rollmop]
@@ -627,7 +660,12 @@
   packageGrams: 150
   pieceGrams: 5
   unitGrams: {fillet: 5}
-  categoryTags: [en:marinated-anchovy-fillets, en:marinated-common-anchovy]
+  categoryTags:
+    - en:anchovy-fillets-rolled-with-capers
+    - en:common-anchovy
+    - en:marinated-anchovy-fillets
+    - en:marinated-common-anchovy
+    - en:semi-preserved-anchovy-in-salt
 
 - id: canned-tuna
   en: [Canned tuna, tuna, tuna fish, tuna in water, tuna chunk, albacore tuna, tuna in brine, chunk light tuna]
@@ -657,7 +695,13 @@
   packageGrams: 145
   pieceGrams: 145
   unitGrams: {can: 145}
-  categoryTags: [en:tuna-chunks, en:tuna-flakes-in-oil, en:tuna-flakes-in-tomato-sauce, en:tuna-in-catalan-style]
+  categoryTags:
+    - en:canned-albacore-in-olive-oil
+    - en:tuna-chunks
+    - en:tuna-flakes-in-oil
+    - en:tuna-flakes-in-tomato-sauce
+    - en:tuna-in-catalan-style
+    - en:tuna-in-olive-oil
   swaps: canned-tuna
 
 - id: canned-salmon
@@ -728,7 +772,7 @@
   packageGrams: 50
   pieceGrams: 4
   unitGrams: {can: 45, jar: 90, fillet: 4}
-  categoryTags: [en:semi-preserved-anchovy-fillets-in-oil]
+  categoryTags: [en:anchovy, en:anchovy-fillets, en:semi-preserved-anchovy-fillets-in-oil]
 
 - id: fish-rillettes
   en: [Fish rillettes, tuna pâté, fish pâté, mackerel pâté]
@@ -739,7 +783,7 @@
   contains: [fish, dairy, egg]
   agribalyse: {code: '8080', agriculture: 2.23, processing: 0.236, packaging: 0.618, transport: 0.44, retail: 0.0209}
   packageGrams: 125
-  categoryTags: [en:fish-rillettes, en:tuna-rillettes]
+  categoryTags: [en:crustacean-rillettes, en:fish-rillettes, en:fish-spreads, en:tuna-rillettes]
   swaps: liver-pate
 
 - id: salmon-pate
@@ -801,6 +845,7 @@
   proxy: {en: 'Fish fritters', fr: 'Accras de poisson'}
   packageGrams: 270
   pieceGrams: 100
+  categoryTags: [en:cod-acras]
   swaps: fish-cake
 
 - id: surimi

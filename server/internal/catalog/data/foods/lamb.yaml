@@ -8,7 +8,7 @@
   agribalyse: {code: '21500', agriculture: 32.48, processing: 0.0536, packaging: 0.2008, transport: 0.2944, retail: 0.04056}
   packageGrams: 500
   pieceGrams: 120
-  categoryTags: [en:lamb-chop-fillet, en:lamb-cutlet, en:lamb-saddle]
+  categoryTags: [en:lamb-chop, en:lamb-chop-fillet, en:lamb-cutlet, en:lamb-saddle]
   swaps: lamb-chop
 
 - id: rack-of-lamb
@@ -47,7 +47,7 @@
   agribalyse: {code: '21502', agriculture: 32.48, processing: 0.0536, packaging: 0.2008, transport: 0.2944, retail: 0.04056}
   packageGrams: 1000
   pieceGrams: 2000
-  categoryTags: [en:lamb-leg]
+  categoryTags: [en:lamb-leg, en:lamb-meat]
   swaps: lamb-roast
 
 - id: lamb-shoulder
@@ -110,7 +110,7 @@
   contains: [meat]
   agribalyse: {code: '21800', agriculture: 32.48, processing: 0.05376, packaging: 0.2008, transport: 0.2944, retail: 0.04064}
   packageGrams: 600
-  categoryTags: [en:young-goat]
+  categoryTags: [en:goat-meat, en:young-goat]
   swaps: lamb-stew
 
 - id: ground-lamb
@@ -149,7 +149,7 @@
   contains: [meat]
   agribalyse: {code: '40102', agriculture: 21.1, processing: 0.0348, packaging: 0.2, transport: 0.267, retail: 0.0406}
   packageGrams: 400
-  categoryTags: [en:lamb-liver]
+  categoryTags: [en:lamb-brain, en:lamb-heart, en:lamb-liver, en:lamb-sweetbread]
   swaps: red-liver
 
 - id: lamb-kidney

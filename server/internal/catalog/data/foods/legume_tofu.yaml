@@ -41,7 +41,7 @@
   agribalyse: {code: '20515', agriculture: 0.4, processing: 0, packaging: 0.129, transport: 0.154, retail: 0.0677}
   density: 0.83
   packageGrams: 500
-  categoryTags: [en:dried-split-peas]
+  categoryTags: [en:cooked-split-peas, en:dried-split-peas]
 
 - id: dry-chickpeas
   en: [Dry chickpeas, dried chickpea, dried garbanzo bean]
@@ -255,6 +255,7 @@
   packageGrams: 400
   pieceGrams: 400
   unitGrams: {can: 400}
+  categoryTags: [en:butter-beans]
 
 - id: canned-black-eyed-peas
   en: [Canned black-eyed peas, black-eyed pea, black-eyed bean, cowpea]
@@ -281,7 +282,11 @@
   packageGrams: 400
   pieceGrams: 400
   unitGrams: {can: 400}
-  categoryTags: [en:canned-flageolet-beans, en:cooked-flageolet-beans]
+  categoryTags:
+    - en:canned-flageolet-beans
+    - en:cooked-flageolet-beans
+    - en:cooked-flageolet-green-beans
+    - en:frozen-flageolet-beans
 
 - id: baked-beans
   en: [Baked beans, pork and beans, beans in tomato sauce]
@@ -318,8 +323,6 @@
   agribalyse: {code: '20534', agriculture: 0.508, processing: 0.000643, packaging: 0.129, transport: 0.396, retail: 0.0669}
   density: 0.7
   packageGrams: 250
-  pieceGrams: 400
-  unitGrams: {can: 400}
   categoryTags: [en:lupin-grains]
 
 - id: edamame
@@ -463,7 +466,11 @@
   agribalyse: {code: '25591', agriculture: 0.309, processing: 0.567, packaging: 0.505, transport: 0.183, retail: 0.0362}
   packageGrams: 300
   pieceGrams: 90
-  categoryTags: [en:cereals-and-vegetables-patties]
+  categoryTags:
+    - en:cereals-and-vegetables-patties
+    - en:frozen-pre-fried-cooked-vegetable-rosti
+    - en:frozen-vegetable-rosti
+    - en:vegetarian-hamburgers
 
 - id: plant-based-sausage
   en: [Plant-based sausages, veggie sausage, vegan sausage, vegetarian sausage, soy chorizo, soyrizo, vegan chorizo]
@@ -476,6 +483,24 @@
   packageGrams: 300
   pieceGrams: 50
   categoryTags: [en:vegetarian-sausages]
+
+- id: tofu-sausage
+  en: [Tofu sausages, soy sausage]
+  fr: [Saucisses de tofu, saucisse de soja]
+  family: meat-substitute
+  aisle: deli
+  illustration: hot-dog
+  contains: [gluten, soy]
+  agribalyse: {code: '20337', agriculture: 0.2708, processing: 0.2953, packaging: 0.4014, transport: 0.247, retail: 0.04062}
+  packageGrams: 300
+  pieceGrams: 50
+  categoryTags:
+    - en:vegan-hot-dog-saucages
+    - en:vegan-sausages
+    - en:vegan-sausages-from-tofu
+    - en:vegetarian-frankfurt-sausages
+    - en:vegetarian-hot-dog-sausages
+    - en:vegetarian-vienna-sausages
 
 - id: plant-based-hot-dog
   en: [Plant-based hot dogs, veggie dog, tofu dog, vegan hot dog]
@@ -564,7 +589,7 @@
 - id: falafel
   en: [Falafel]
   fr: [Falafels]
-  family: dip
+  family: falafel
   aisle: deli
   illustration: falafel
   contains: [gluten, sesame]

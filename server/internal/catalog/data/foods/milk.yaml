@@ -104,7 +104,7 @@
   agribalyse: {code: '19801', agriculture: 0.934, processing: 0.0123, packaging: 0.422, transport: 0.248, retail: 0.0368}
   density: 1.04
   packageGrams: 500
-  categoryTags: [en:plain-fermented-skimmed-milk-drink, en:plain-whole-fermented-milk-drink]
+  categoryTags: [en:buttermilks, en:plain-fermented-skimmed-milk-drink, en:plain-whole-fermented-milk-drink]
   swaps: buttermilk
 
 - id: chocolate-milk
@@ -162,7 +162,7 @@
   density: 1.29
   packageGrams: 397
   unitGrams: {can: 397}
-  categoryTags: [en:whole-condensed-milk-with-sugar]
+  categoryTags: [en:evaporated-milks-with-sugar, en:whole-condensed-milk-with-sugar]
   swaps: condensed-milk
 
 - id: evaporated-milk
@@ -176,7 +176,11 @@
   density: 1.07
   packageGrams: 397
   unitGrams: {can: 380}
-  categoryTags: [en:condensed-milks, en:whole-condensed-milk-without-sugar]
+  categoryTags:
+    - en:condensed-milks
+    - en:evaporated-milks
+    - en:evaporated-milks-without-sugar
+    - en:whole-condensed-milk-without-sugar
   swaps: evaporated-milk
 
 - id: milk-powder
@@ -225,7 +229,7 @@
   illustration: baby-bottle
   contains: [fish, dairy, soy]
   agribalyse: {code: '3000_1', agriculture: 7.46, processing: 0.0376, packaging: 0.352, transport: 0.186, retail: 0.016}
-  density: 1.03
+  density: 0.54
   packageGrams: 800
   unitGrams: {can: 800}
 
@@ -241,6 +245,13 @@
   packageGrams: 1030
   categoryTags:
     - en:baby-milks
+    - en:dairy-cereal-based-beverage-for-baby-s-breakfast
+    - en:dairy-cereal-based-beverage-for-baby-s-breakfast-from-12-months
+    - en:dairy-cereal-based-beverage-for-baby-s-breakfast-from-4-6-months
+    - en:dairy-cereal-based-beverage-for-baby-s-breakfast-from-8-9-months
+    - en:dairy-cereal-based-beverage-with-fruits-for-baby-s-snack-from-4-6-months
+    - en:dairy-cereal-based-beverage-with-vegetables-for-baby-s-dinner-from-4-6-months
+    - en:milky-cereal-based-beverages
     - en:ready-to-feed-baby-first-milk
     - en:ready-to-feed-baby-follow-on-milk
     - en:ready-to-feed-baby-milks

@@ -9,6 +9,7 @@
   agribalyse: {code: '18905', agriculture: 0.208, processing: 0.1, packaging: 0.0964, transport: 0.145, retail: 0.0148}
   density: 1.03
   packageGrams: 1030
+  unitGrams: {bottle: 1030}
   categoryTags:
     - en:cereal-based-drinks
     - en:milk-substitutes
@@ -27,6 +28,7 @@
   agribalyse: {code: '18900', agriculture: 0.0874, processing: 0.0934, packaging: 0.0964, transport: 0.135, retail: 0.015}
   density: 1.03
   packageGrams: 1030
+  unitGrams: {bottle: 1030}
   categoryTags: [en:legume-based-drinks, en:plain-soy-drink-fortified-with-calcium, en:soy-based-drinks]
 
 - id: chocolate-soy-milk
@@ -40,6 +42,7 @@
   agribalyse: {code: '18902', agriculture: 0.0874, processing: 0.0934, packaging: 0.0964, transport: 0.135, retail: 0.0157}
   density: 1.03
   packageGrams: 1030
+  unitGrams: {bottle: 1030}
   categoryTags: [en:flavoured-soy-drinks-enriched-in-calcium-with-sugar, en:soy-drinks-flavoured-with-sugar]
 
 - id: almond-milk
@@ -52,6 +55,7 @@
   agribalyse: {code: '18107', agriculture: 0.0892, processing: 0.0533, packaging: 0.0964, transport: 0.127, retail: 0.0148}
   density: 1.03
   packageGrams: 1030
+  unitGrams: {bottle: 1030}
   categoryTags: [en:almond-based-drinks, en:nut-based-drinks, en:unsweetened-plain-almond-based-drinks]
 
 - id: cashew-milk
@@ -65,6 +69,7 @@
   proxy: {en: 'Almond milk', fr: 'Boisson à l’amande'}
   density: 1.03
   packageGrams: 1030
+  unitGrams: {bottle: 1030}
 
 - id: hazelnut-milk
   en: [Hazelnut milk, macadamia milk]
@@ -77,6 +82,7 @@
   proxy: {en: 'Almond milk', fr: 'Boisson à l’amande'}
   density: 1.03
   packageGrams: 1030
+  unitGrams: {bottle: 1030}
 
 - id: rice-milk
   en: [Rice milk, rice drink, horchata]
@@ -87,6 +93,7 @@
   agribalyse: {code: '18904', agriculture: 0.0892, processing: 0.0532, packaging: 0.0964, transport: 0.127, retail: 0.00876}
   density: 1.03
   packageGrams: 1030
+  unitGrams: {bottle: 1030}
   categoryTags: [en:plain-rice-based-drinks, en:rice-based-drinks]
 
 - id: pea-milk
@@ -99,6 +106,7 @@
   proxy: {en: 'Soy milk', fr: 'Boisson au soja'}
   density: 1.03
   packageGrams: 1030
+  unitGrams: {bottle: 1030}
 
 - id: coconut-drink
   en: [Coconut drink, coconut milk beverage, coconut milk drink]
@@ -109,6 +117,7 @@
   agribalyse: {code: '18907', agriculture: 0.191, processing: 0.324, packaging: 0.0964, transport: 0.21, retail: 0.0148}
   density: 1.03
   packageGrams: 1030
+  unitGrams: {bottle: 1030}
   categoryTags: [en:coconut-based-drinks]
 
 - id: coconut-milk

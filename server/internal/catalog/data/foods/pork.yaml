@@ -8,7 +8,7 @@
   agribalyse: {code: '28100', agriculture: 4.856, processing: 0.00005776, packaging: 0.2008, transport: 0.252, retail: 0.04056}
   packageGrams: 600
   pieceGrams: 200
-  categoryTags: [en:pork, en:pork-ribs]
+  categoryTags: [en:pork, en:pork-and-its-products, en:pork-ribs]
   swaps: pork-chop
 
 - id: pork-tenderloin
@@ -49,7 +49,7 @@
   agribalyse: {code: '25566', agriculture: 3.77, processing: 0.011, packaging: 0.508, transport: 0.306, retail: 0.0417}
   packageGrams: 400
   pieceGrams: 100
-  categoryTags: [en:pork-skewers]
+  categoryTags: [en:mixed-meat-on-skewer, en:pork-skewers]
   swaps: skewer
 
 - id: pork-loin
@@ -127,7 +127,7 @@
   agribalyse: {code: '28004', agriculture: 4.856, processing: 0.00005776, packaging: 0.2008, transport: 0.252, retail: 0.04056}
   packageGrams: 700
   pieceGrams: 700
-  categoryTags: [en:pork-knuckle]
+  categoryTags: [en:pork-knuckle, en:pork-knuckle-of-ham-without-rind-without-fat-without-bone]
   swaps: pork-stew
 
 - id: gammon
@@ -152,6 +152,7 @@
   agribalyse: {code: '28302', agriculture: 6.06, processing: 0.0000577, packaging: 0.2, transport: 0.26, retail: 0.0406}
   proxy: {en: 'Pork collar', fr: 'Échine de porc'}
   packageGrams: 800
+  categoryTags: [en:wild-boars]
 
 - id: pig-trotter
   en: [Pig's feet, trotter, pig feet, pork feet]
@@ -175,7 +176,7 @@
   contains: [meat]
   agribalyse: {code: '40119', agriculture: 2.31, processing: 0.0000577, packaging: 0.2, transport: 0.233, retail: 0.0406}
   packageGrams: 400
-  categoryTags: [en:pork-liver]
+  categoryTags: [en:pig-heart, en:pork-brain, en:pork-kidney, en:pork-liver, en:pork-tongue, en:salt-cured-pork-ear]
 
 - id: ground-pork
   en: [Ground pork, minced pork]
@@ -418,6 +419,7 @@
     - en:cooked-ham-of-superior-quality
     - en:cooked-ham-superior-quality-reduced-salt
     - en:cooked-ham-with-rind-of-superior-quality
+    - en:cooked-pork-shoulder-choice
     - en:diced-ham
     - en:hams
     - en:pork-ham-with-parsley-and-jelly
@@ -425,6 +427,7 @@
     - en:prepared-pork-meats
     - en:rind-less-and-fatless-cooked-ham-of-superior-quality
     - en:rind-less-cooked-ham-of-superior-quality
+    - en:standard-rindless-and-fatless-cooked-pork-shoulder
     - en:white-hams
     - en:white-smoked-hams
   swaps: ham
@@ -440,6 +443,7 @@
   proxy: {en: 'Cooked pork shoulder', fr: 'Épaule de porc cuite'}
   packageGrams: 340
   unitGrams: {can: 340}
+  categoryTags: [en:canned-meats]
   swaps: ham
 
 - id: mortadella
@@ -453,10 +457,15 @@
   packageGrams: 200
   unitGrams: {slice: 23}
   categoryTags:
+    - de:bernerwurst
+    - en:cervelat
     - en:mortadella
     - en:mortadella-pure-pork
     - en:mortadella-with-pistachios-pure-pork
     - en:pork-and-beef-mortadella
+    - en:pure-pork-saveloy-with-garlic
+    - en:saveloy-from-obernai-alsace
+    - en:swiss-sausages-to-cook
   swaps: salami
 
 - id: prosciutto
@@ -470,7 +479,13 @@
   agribalyse: {code: '28800', agriculture: 10.6, processing: 1.49, packaging: 1.1, transport: 0.35, retail: 0.0406}
   packageGrams: 100
   unitGrams: {slice: 15}
-  categoryTags: [en:bayonne-ham, en:cured-hams, en:dried-hams, en:parma-ham, en:smoked-cured-hams]
+  categoryTags:
+    - en:bayonne-ham
+    - en:cured-hams
+    - en:dried-hams
+    - en:dry-cured-ham-with-fat-and-rind-removed
+    - en:parma-ham
+    - en:smoked-cured-hams
   swaps: cured-ham
 
 - id: serrano-ham
@@ -569,7 +584,12 @@
   agribalyse: {code: '30700', agriculture: 8.77, processing: 0.163, packaging: 0.104, transport: 0.253, retail: 0.0417}
   packageGrams: 250
   unitGrams: {slice: 15}
-  categoryTags: [en:garlic-sausage]
+  categoryTags:
+    - en:garlic-sausage
+    - en:sausage-from-paris
+    - en:sausage-from-paris-smoked
+    - fr:saucissons-cuits
+    - fr:saucissons-cuits-pur-porc
   swaps: salami
 
 - id: country-pate
@@ -586,8 +606,11 @@
     - en:country-style-pate-with-mushrooms
     - en:country-style-pates
     - en:game-pates
+    - en:meat-spreads
     - en:pate
     - en:pate-with-green-pepper
+    - en:rabbit-pates
+    - en:rabbit-terrines
   swaps: pate
 
 - id: liver-pate
@@ -605,6 +628,8 @@
     - en:pork-liver-mousse-superior-quality
     - en:pork-liver-pate-superior-quality
     - en:pork-liver-pates
+    - en:preserved-pork-liver
+    - xx:liverwurst
   swaps: liver-pate
 
 - id: pork-rillettes

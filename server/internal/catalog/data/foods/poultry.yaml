@@ -12,10 +12,13 @@
   pieceGrams: 200
   unitGrams: {fillet: 170}
   categoryTags:
+    - en:chicken-and-its-products
     - en:chicken-breast-meat-and-skin-raw
     - en:chicken-breast-without-skin-raw
     - en:chicken-breasts
     - en:cooked-chicken-breast-without-skin
+    - en:marinated-chicken-meats
+    - en:poultries
     - fr:filets-de-poulet-fermier
   swaps: chicken-breast
 
@@ -42,7 +45,7 @@
   agribalyse: {code: '36019', agriculture: 3, processing: 0.832, packaging: 0.3776, transport: 0.3048, retail: 0.04056}
   packageGrams: 800
   pieceGrams: 185
-  categoryTags: [en:chicken-high-leg-meat-raw]
+  categoryTags: [en:chicken-high-leg-meat-raw, en:chicken-thighs]
   swaps: chicken-leg
 
 - id: boneless-chicken-thigh
@@ -122,6 +125,7 @@
   density: 0.59
   packageGrams: 300
   unitGrams: {can: 350}
+  categoryTags: [en:chicken-preparations, en:cooked-chicken]
   swaps: chicken-breast
 
 - id: whole-chicken
@@ -204,7 +208,7 @@
   agribalyse: {code: '36102', agriculture: 3.003, processing: 0.8278, packaging: 0.3776, transport: 0.3045, retail: 0.04054}
   packageGrams: 480
   pieceGrams: 120
-  categoryTags: [en:cooked-quail-with-meat-and-skin]
+  categoryTags: [en:cooked-quail-with-meat-and-skin, en:quail]
   swaps: whole-bird
 
 - id: pheasant
@@ -218,6 +222,7 @@
   proxy: {en: 'Guinea fowl', fr: 'Pintade'}
   packageGrams: 800
   pieceGrams: 800
+  categoryTags: [en:pheasant, en:pigeon]
 
 - id: rabbit
   en: [Rabbit, rabbit leg, hare]
@@ -242,7 +247,7 @@
   agribalyse: {code: '36501', agriculture: 3, processing: 0.832, packaging: 0.04776, transport: 0.2544, retail: 0.04056}
   packageGrams: 4500
   pieceGrams: 4500
-  categoryTags: [en:goose-meat-with-skin]
+  categoryTags: [en:geese, en:goose-meat-with-skin]
   swaps: whole-bird
 
 - id: whole-turkey
@@ -269,7 +274,7 @@
   agribalyse: {code: '36304', agriculture: 3.75, processing: 1.09, packaging: 0.378, transport: 0.317, retail: 0.0406}
   packageGrams: 500
   pieceGrams: 130
-  categoryTags: [en:turkey-cutlets]
+  categoryTags: [en:turkey-and-its-products, en:turkey-cutlets]
   swaps: chicken-breast
 
 - id: turkey-leg
@@ -335,6 +340,7 @@
   proxy: {en: 'Ground poultry', fr: 'Haché de volaille'}
   packageGrams: 340
   pieceGrams: 75
+  categoryTags: [en:poultry-sausage-delicatessen-style, en:poultry-sausages]
   swaps: sausage
 
 - id: chicken-nugget
@@ -360,7 +366,7 @@
   agribalyse: {code: '36036', agriculture: 3.724, processing: 0.997, packaging: 0.3822, transport: 0.3776, retail: 0.04169}
   packageGrams: 500
   pieceGrams: 125
-  categoryTags: [en:breaded-chicken-cutlets, en:breaded-turkey-cutlets]
+  categoryTags: [en:breaded-chicken-cutlets, en:breaded-meat-cutlets, en:breaded-turkey, en:breaded-turkey-cutlets]
   swaps: breaded-cutlet
 
 - id: cordon-bleu
@@ -446,7 +452,7 @@
   agribalyse: {code: '36204', agriculture: 4.84, processing: 0.832, packaging: 0.04776, transport: 0.2376, retail: 0.04056}
   packageGrams: 2000
   pieceGrams: 2000
-  categoryTags: [en:duck-meat-and-skin]
+  categoryTags: [en:duck-meat-and-skin, en:ducks]
   swaps: whole-duck
 
 - id: duck-leg
@@ -472,7 +478,7 @@
   agribalyse: {code: '8110', agriculture: 1.88, processing: 2.84, packaging: 0.18, transport: 0.1208, retail: 0.0104}
   packageGrams: 750
   pieceGrams: 250
-  categoryTags: [en:duck-confit, en:foies-gras, en:reheated-duck-confit-conserved-in-rendered-fat-without-skin]
+  categoryTags: [en:duck-confit, en:reheated-duck-confit-conserved-in-rendered-fat-without-skin]
   swaps: chicken-leg
 
 - id: smoked-duck-breast
@@ -498,6 +504,7 @@
   agribalyse: {code: '8321', agriculture: 17.8, processing: 8.31, packaging: 2.13, transport: 0.64, retail: 0.0185}
   packageGrams: 180
   unitGrams: {slice: 40}
+  categoryTags: [en:foies-gras]
   swaps: foie-gras
 
 - id: duck-pate
@@ -509,7 +516,14 @@
   contains: [meat, dairy, egg, gluten]
   agribalyse: {code: '8232', agriculture: 2.66, processing: 2.3, packaging: 0.945, transport: 0.196, retail: 0.00512}
   packageGrams: 180
-  categoryTags: [en:chicken-rillettes, en:duck-mousse, en:duck-rillettes, en:duck-terrines]
+  categoryTags:
+    - en:chicken-rillettes
+    - en:duck-mousse
+    - en:duck-rillettes
+    - en:duck-terrines
+    - en:goose-rillettes
+    - en:poultry-rillettes
+    - en:pure-goose-rillettes
   swaps: pate
 
 - id: chicken-liver
@@ -522,7 +536,13 @@
   agribalyse: {code: '40111', agriculture: 0.801, processing: 0.221, packaging: 0.2, transport: 0.23, retail: 0.0406}
   packageGrams: 400
   pieceGrams: 44
-  categoryTags: [en:chicken-liver, en:poultry-liver]
+  categoryTags:
+    - en:chicken-liver
+    - en:goose-liver
+    - en:poultry-liver
+    - en:preserved-poultry-liver
+    - en:rabbit-liver
+    - en:turkey-liver
 
 - id: chicken-gizzard
   en: [Chicken gizzards, gizzard, giblets, chicken heart]
@@ -533,7 +553,7 @@
   contains: [meat]
   agribalyse: {code: '40700', agriculture: 0.801, processing: 0.221, packaging: 0.2, transport: 0.23, retail: 0.0406}
   packageGrams: 400
-  categoryTags: [en:chicken-gizzards]
+  categoryTags: [en:chicken-gizzards, en:chicken-heart, en:turkey-heart]
 
 - id: chicken-liver-pate
   en: [Chicken liver pâté, chicken liver parfait]

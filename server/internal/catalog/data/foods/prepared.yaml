@@ -37,7 +37,6 @@
   pieceGrams: 400
   unitGrams: {slice: 100}
   categoryTags: [en:cheese-and-mushrooms-pizza, en:vegan-pizzas, en:vegetable-pizza, en:vegetarian-pizzas]
-  swaps: pizza
 
 - id: pepperoni-pizza
   en: [Pepperoni pizza, salami pizza]
@@ -163,7 +162,7 @@
   packageGrams: 400
   pieceGrams: 200
   unitGrams: {slice: 100}
-  categoryTags: [en:meat-pies]
+  categoryTags: [en:meat-in-puff-pastry, en:meat-pies]
   swaps: meat-pie
 
 - id: pork-pie
@@ -192,6 +191,11 @@
   packageGrams: 260
   pieceGrams: 65
   unitGrams: {slice: 100}
+  categoryTags:
+    - en:ham-and-cheese-croissants
+    - en:ham-croissants
+    - en:puff-pastries-with-ham-and-cheese
+    - en:sausage-in-a-brioche-crust
   swaps: quiche
 
 - id: chicken-pot-pie
@@ -207,6 +211,7 @@
   packageGrams: 500
   pieceGrams: 250
   unitGrams: {slice: 100}
+  categoryTags: [en:vol-au-vent-with-meat]
   swaps: quiche
 
 - id: filled-crepe
@@ -223,8 +228,16 @@
   categoryTags:
     - en:buckwheat-crepe-filled-with-cheese-ham-and-mushrooms
     - en:buckwheat-crepe-with-cheese-and-ham
+    - en:buckwheat-crepe-with-mushrooms
+    - en:cooked-crepe-filled-with-mushrooms
+    - en:crepe-filled-with-cheese
+    - en:crepe-filled-with-cheese-and-bechamel-sauce
     - en:crepe-filled-with-egg-ham-and-cheese
     - en:crepe-filled-with-ham
+    - en:crepe-filled-with-scallops
+    - en:crepes-filled-with-fish
+    - en:crepes-filled-with-seafood
+    - en:ham-and-mushroom-pancake-in-cheese-sauce
   swaps: quiche
 
 - id: spanish-omelet
@@ -239,7 +252,26 @@
   packageGrams: 500
   pieceGrams: 400
   unitGrams: {slice: 100}
-  categoryTags: [en:spanish-omelettes]
+  categoryTags: [en:herb-omelette, en:omelettes, en:spanish-omelettes]
+
+- id: seafood-pastry
+  en: [Seafood pastry, salmon en croûte, salmon quiche]
+  fr: [Feuilleté au poisson, feuilleté au saumon, tarte au saumon]
+  family: savory-pastry
+  aisle: deli
+  illustration: pie
+  contains: [fish, dairy, egg, gluten]
+  agribalyse: {code: '25151', agriculture: 3.28, processing: 0.21, packaging: 0.533, transport: 0.529, retail: 0.0417}
+  packageGrams: 400
+  pieceGrams: 400
+  unitGrams: {slice: 100}
+  categoryTags:
+    - en:fish-in-puff-pastry
+    - en:salmon-quiches
+    - en:scallops-tart
+    - en:seafood-in-puff-pastry
+    - en:squid-and-spicy-tomato-sauce-pie
+  swaps: quiche
 
 - id: quenelle
   en: [Quenelles]
@@ -325,7 +357,12 @@
   agribalyse: {code: '25033', agriculture: 24.1, processing: 0.251, packaging: 0.39, transport: 0.312, retail: 0.0417}
   packageGrams: 400
   pieceGrams: 400
-  categoryTags: [en:beef-dishes, en:beef-stew-with-carrots, en:boeufs-bourguignons]
+  categoryTags:
+    - en:beef-dishes
+    - en:beef-in-sauce
+    - en:beef-stew-with-carrots
+    - en:boeufs-bourguignons
+    - en:boiled-meat-with-vegetables
   swaps: beef-meal
 
 - id: veal-blanquette
@@ -364,7 +401,7 @@
   agribalyse: {code: '25159', agriculture: 26.8, processing: 0.241, packaging: 0.452, transport: 0.316, retail: 0.0417}
   packageGrams: 400
   pieceGrams: 400
-  categoryTags: [en:stewed-lamb-garnished-with-potatoes-and-other-vegetables]
+  categoryTags: [en:couscous-with-mutton, en:stewed-lamb-garnished-with-potatoes-and-other-vegetables]
   swaps: beef-meal
 
 - id: cheeseburger
@@ -407,7 +444,7 @@
   agribalyse: {code: '25428', agriculture: 11.2, processing: 0.217, packaging: 0.331, transport: 0.265, retail: 0.0417}
   packageGrams: 350
   pieceGrams: 350
-  categoryTags: [en:doner-kebab]
+  categoryTags: [en:baguette-kebab-with-vegetables, en:doner-kebab]
   swaps: cheeseburger
 
 - id: chicken-curry
@@ -616,6 +653,18 @@
     - en:white-fish-with-tarragon-sauce
     - fr:poisson-blanc-a-la-mariniere
   swaps: fish-meal
+
+- id: mussels-in-white-wine
+  en: [Mussels in white wine, moules marinière]
+  fr: [Moules marinières, moules farcies]
+  family: fish-meal
+  aisle: frozen
+  illustration: oyster
+  contains: [fish, dairy, gluten]
+  agribalyse: {code: '10082', agriculture: 2.07, processing: 0.768, packaging: 0.208, transport: 0.371, retail: 0.0417}
+  packageGrams: 900
+  pieceGrams: 400
+  categoryTags: [en:filled-mussels, en:mussels-in-a-shallot-and-white-wine-broth]
 
 - id: sushi
   en: [Sushi, maki, sushi roll, california roll, poke bowl]
@@ -1013,7 +1062,7 @@
   packageGrams: 500
   pieceGrams: 400
   unitGrams: {can: 300}
-  categoryTags: [en:reheatable-chicken-and-vermicelli-soup]
+  categoryTags: [en:chicken-and-vegetables-soup, en:reheatable-chicken-and-vermicelli-soup]
 
 - id: mushroom-soup
   en: [Mushroom soup, cream of mushroom soup, condensed cream of mushroom soup]
@@ -1262,7 +1311,7 @@
   agribalyse: {code: '1031', agriculture: 2.21, processing: 0.455, packaging: 0.959, transport: 0.272, retail: 0.0362}
   density: 1.02
   packageGrams: 125
-  pieceGrams: 200
+  pieceGrams: 125
   categoryTags: [en:plant-based-pates]
   swaps: liver-pate
 
@@ -1404,16 +1453,21 @@
   packageGrams: 200
   pieceGrams: 200
   categoryTags:
+    - en:baguette-sandwich-with-merguez-sausage
+    - en:baguette-sandwiches-with-camembert-cheese
     - en:baguette-sandwiches-with-dry-sausage-and-butter
     - en:baguette-sandwiches-with-ham-and-butter
     - en:baguette-sandwiches-with-ham-and-emmental-cheese
     - en:baguette-sandwiches-with-ham-emmental-cheese-and-butter
+    - en:baguette-sandwiches-with-salami-and-butter
+    - en:cheese-sandwiches
     - en:coppa-sandwiches
     - en:ham-and-butter-sandwiches
     - en:ham-and-cheese-sandwiches
     - en:panini-with-cured-ham-mozzarella-cheese-and-tomato
     - en:rosette-sandwiches
     - en:sandwich-made-with-wholemeal-loaf-bread-ham-and-cheese
+    - en:sandwiches-with-camembert-cheese
     - en:sandwiches-with-ham-and-emmental-cheese
     - en:sandwiches-with-ham-and-emmental-cheese-and-butter
   swaps: sandwich
@@ -1458,7 +1512,7 @@
   swaps: sandwich
 
 - id: croque-monsieur
-  en: [Croque-monsieur, grilled cheese, toastie]
+  en: [Croque-monsieur, grilled cheese, cheese toastie]
   fr: [Croque-monsieur, croque]
   family: sandwich
   aisle: deli
@@ -1529,6 +1583,12 @@
   pieceGrams: 200
   unitGrams: {jar: 130}
   categoryTags:
+    - en:dairy-dessert-for-baby-with-custard
+    - en:dairy-dessert-for-baby-with-rice
+    - en:dairy-dessert-for-baby-with-semolina
+    - en:dairy-dessert-for-baby-with-sugar
+    - en:plain-dairy-dessert-for-baby
+    - en:plain-dairy-dessert-for-baby-with-fruits
     - en:vegetable-dish-for-babies-from-12-months-with-starch-and-fish
     - en:vegetable-dish-for-babies-from-12-months-with-starch-and-meat
     - en:vegetable-dish-for-babies-from-18-months-with-starch-and-fish

@@ -58,7 +58,7 @@
   agribalyse: {code: '10009', agriculture: 7.393, processing: 0.0522, packaging: 0, transport: 3.837, retail: 0.04063}
   packageGrams: 600
   pieceGrams: 600
-  categoryTags: [en:boiled-lobster, en:frozen-lobsters]
+  categoryTags: [en:boiled-lobster, en:frozen-lobsters, en:lobsters, en:spiny-lobsters]
   swaps: crustacean
 
 - id: lobster-meat
@@ -98,6 +98,7 @@
   proxy: {en: 'Langoustines', fr: 'Langoustines'}
   packageGrams: 450
   pieceGrams: 30
+  categoryTags: [en:crayfish]
   swaps: crustacean
 
 - id: crab
@@ -110,7 +111,7 @@
   agribalyse: {code: '10025', agriculture: 3.575, processing: 2.939, packaging: 0, transport: 0.2719, retail: 0.04057}
   packageGrams: 700
   pieceGrams: 700
-  categoryTags: [en:boiled-crab]
+  categoryTags: [en:boiled-crab, en:crab]
   swaps: crustacean
 
 - id: crab-meat
@@ -166,7 +167,7 @@
 
 - id: clam
   en: [Clams, littleneck clam, cockle, razor clam, manila clam]
-  fr: [Palourdes, coque, praire, couteau, mye]
+  fr: [Palourdes, coque, praire, mye]
   family: bivalve
   aisle: meat_fish
   illustration: oyster
@@ -215,6 +216,7 @@
     - en:american-sea-scallop-without-coral
     - en:cooked-scallops-with-coral
     - en:peru-sea-scallop-without-coral
+    - en:scallop
     - en:scallops-coral
     - en:scallops-with-coral
     - en:scallops-without-coral
@@ -230,7 +232,7 @@
   agribalyse: {code: '10001', agriculture: 4.66, processing: 0, packaging: 0.309, transport: 0.691, retail: 0.0406}
   packageGrams: 400
   pieceGrams: 120
-  categoryTags: [en:squid, en:squid-boiled-in-water]
+  categoryTags: [en:calamari, en:fried-squid, en:squid, en:squid-boiled-in-water]
   swaps: squid
 
 - id: octopus
@@ -257,6 +259,7 @@
   proxy: {en: 'Squid', fr: 'Calamar'}
   packageGrams: 400
   pieceGrams: 250
+  categoryTags: [en:cuttlefish]
   swaps: squid
 
 - id: fried-calamari
@@ -293,4 +296,8 @@
   agribalyse: {code: '10042', agriculture: 2.438, processing: 0.3423, packaging: 0.06296, transport: 0.2679, retail: 0.06651}
   packageGrams: 125
   pieceGrams: 10
-  categoryTags: [en:cooked-snails-in-parsley-butter, en:frozen-snails-in-parsley-butter, en:snails]
+  categoryTags:
+    - en:cooked-snails-in-parsley-butter
+    - en:frozen-snails-in-parsley-butter
+    - en:snails
+    - en:snails-preparations

@@ -150,6 +150,7 @@
     - en:fromages-blancs-with-fruits
     - en:plain-creamy-fresh-cream-cheese-around-8-fat
     - en:plain-fresh-cream-cheese-around-3-fat
+    - en:quarks
     - fr:fromages-blancs
     - fr:fromages-blancs-natures
   swaps: yogurt

@@ -69,10 +69,10 @@
 - id: beef-stew
   options:
     - to: pork-shoulder
-      ratio: 1
+      ratio: 1.2
       tip: {en: 'Braise it the same way; it is tender in about 2 hours.', fr: 'Braisez-la de la même façon : elle est fondante en 2 heures environ.'}
     - to: chicken-thigh
-      ratio: 1
+      ratio: 1.2
       tip: {en: 'Brown well, then simmer for just 40 minutes.', fr: 'Faites bien dorer, puis mijoter 40 minutes seulement.'}
     - to: canned-kidney-beans
       ratio: 1.2

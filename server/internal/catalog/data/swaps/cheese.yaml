@@ -6,10 +6,6 @@
     - to: plant-based-shredded-cheese
       ratio: 1
       tip: {en: 'For toppings and sauces; cover the dish to help it melt.', fr: 'Pour les gratins et les sauces ; couvrez le plat pour l’aider à fondre.'}
-    - to: hummus
-      ratio: 1
-      tip: {en: 'Spread it thickly in sandwiches, with crunchy vegetables.', fr: 'Tartinez généreusement vos sandwichs, avec des crudités.'}
-      dishes: [none]
 
 - id: semi-soft-cheese
   options:

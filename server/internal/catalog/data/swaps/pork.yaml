@@ -13,12 +13,12 @@
 
 - id: pork-lean
   options:
-    - to: chicken-thigh
-      ratio: 1
-      tip: {en: 'Use the same seasoning, and cook it right through.', fr: 'Gardez le même assaisonnement, et cuisez à cœur.'}
     - to: seitan
       ratio: 0.8
       tip: {en: 'Slice and sear for 2 minutes a side; it is already cooked.', fr: 'Tranchez et saisissez 2 minutes par face : il est déjà cuit.'}
+    - to: plant-based-chicken
+      ratio: 0.8
+      tip: {en: 'Brown for 5 minutes, then add to the sauce at the end.', fr: 'Faites dorer 5 minutes, puis ajoutez à la sauce en fin de cuisson.'}
     - to: tofu
       ratio: 1
       tip: {en: 'Press, cube and fry until golden, then add the sauce.', fr: 'Pressez, coupez en dés et faites dorer avant d’ajouter la sauce.'}
@@ -111,9 +111,9 @@
 
 - id: pancetta
   options:
-    - to: lardon
+    - to: plant-based-bacon
       ratio: 1
-      tip: {en: 'Fry them the same way; choose unsmoked for the closest taste.', fr: 'Même cuisson ; prenez-les nature pour un goût plus proche.'}
+      tip: {en: 'Fry in a little oil for 2 to 3 minutes; it crisps quickly.', fr: 'Poêlez 2 à 3 minutes dans un peu d’huile : il dore vite.'}
     - to: smoked-tofu
       ratio: 1
       tip: {en: 'Dice small and fry until crisp, with a pinch of smoked paprika.', fr: 'Coupez en petits dés et faites dorer, avec du paprika fumé.'}

@@ -81,9 +81,9 @@
 
 - id: pasta-meal
   options:
-    - to: ratatouille
+    - to: vegetable-gratin
       ratio: 1
-      tip: {en: 'Toss it with pasta and a little grated cheese.', fr: 'Mélangez-la à des pâtes, avec un peu de fromage râpé.'}
+      tip: {en: 'Just as creamy and golden; bake it the same way.', fr: 'Tout aussi crémeux et doré, avec la même cuisson.'}
     - to: bean-chili
       ratio: 1
       tip: {en: 'Just as hearty over rice or a baked potato.', fr: 'Tout aussi nourrissant, avec du riz ou une pomme de terre au four.'}
