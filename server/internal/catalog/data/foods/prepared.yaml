@@ -738,6 +738,57 @@
     - en:vegetarian-cannelloni
   swaps: pasta-meal
 
+- id: cheese-ravioli
+  en: [Cheese ravioli, ravioli, tortellini, cheese tortellini, tortelloni, stuffed pasta, filled pasta,
+       spinach and ricotta ravioli]
+  fr: [Raviolis au fromage, ravioli, tortellini, ravioles, pâtes farcies]
+  family: pasta-meal
+  aisle: deli
+  illustration: spaghetti
+  contains: [dairy, egg, gluten]
+  agribalyse: {code: '25181', agriculture: 2.09, processing: 0.249, packaging: 0.915, transport: 0.308, retail: 0.0272}
+  density: 0.45
+  packageGrams: 250
+  categoryTags:
+    - en:cooked-fresh-pasta-stuffed-with-cheese-and-vegetables
+    - en:cooked-ravioles-du-dauphine
+    - en:fresh-pasta-stuffed-with-cheese
+    - en:fresh-pasta-stuffed-with-cheese-and-vegetables
+    - en:pasta-stuffed-with-cheese
+    - en:ravioles-du-dauphine
+    - en:stuffed-pastas
+  swaps: cheese-ravioli
+
+- id: vegetable-ravioli
+  en: [Vegetable ravioli, mushroom ravioli, pumpkin ravioli, butternut squash ravioli]
+  fr: [Raviolis aux légumes, raviolis aux champignons]
+  family: pasta-meal
+  aisle: deli
+  illustration: spaghetti
+  contains: [dairy, egg, gluten]
+  agribalyse: {code: '25203', agriculture: 1.12, processing: 0.253, packaging: 0.915, transport: 0.312, retail: 0.0272}
+  density: 0.45
+  packageGrams: 250
+  categoryTags:
+    - en:canned-vegetable-raviolis-in-tomato-sauce
+    - en:cooked-fresh-pasta-stuffed-with-vegetables
+    - en:fresh-pasta-stuffed-with-vegetables
+    - en:pasta-stuffed-with-vegetables
+    - en:ravioli-with-vegetables
+
+- id: meat-ravioli
+  en: [Meat ravioli, beef ravioli, meat tortellini, beef tortellini]
+  fr: [Raviolis à la viande, raviolis au bœuf]
+  family: pasta-meal
+  aisle: deli
+  illustration: spaghetti
+  contains: [meat, dairy, egg, gluten]
+  agribalyse: {code: '25157', agriculture: 13.5, processing: 0.287, packaging: 0.915, transport: 0.334, retail: 0.0272}
+  density: 0.45
+  packageGrams: 250
+  categoryTags: [en:cooked-fresh-pasta-stuffed-with-meat, en:fresh-pasta-stuffed-with-meat, en:pasta-stuffed-with-meat]
+  swaps: meat-ravioli
+
 - id: canned-ravioli
   en: [Canned ravioli, spaghetti hoops, spaghettios, canned pasta]
   gb: [Tinned ravioli]

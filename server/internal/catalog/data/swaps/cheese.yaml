@@ -28,6 +28,9 @@
     - to: plant-based-shredded-cheese
       ratio: 1
       tip: {en: 'Choose a parmesan-style one, and add it at the table.', fr: 'Choisissez-le façon parmesan, et ajoutez-le à table.'}
+    - to: nutritional-yeast
+      ratio: 0.4
+      tip: {en: 'Savoury and cheesy; sprinkle a spoonful over pasta or soup.', fr: 'Un goût de fromage ; saupoudrez-en une cuillerée sur pâtes ou soupe.'}
     - to: almond
       ratio: 0.7
       tip: {en: 'Toast, then grind with salt and garlic to sprinkle on top.', fr: 'Grillez-les, puis mixez avec du sel et de l’ail, à saupoudrer.'}

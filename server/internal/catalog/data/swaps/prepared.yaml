@@ -88,6 +88,21 @@
       ratio: 1
       tip: {en: 'Just as hearty over rice or a baked potato.', fr: 'Tout aussi nourrissant, avec du riz ou une pomme de terre au four.'}
 
+- id: cheese-ravioli
+  options:
+    - to: vegetable-ravioli
+      ratio: 1
+      tip: {en: 'Cook them the same way, and finish with sage or black pepper.', fr: 'Même cuisson, avec de la sauge ou du poivre pour finir.'}
+
+- id: meat-ravioli
+  options:
+    - to: cheese-ravioli
+      ratio: 1
+      tip: {en: 'Cook them the same way; a tomato sauce suits them well.', fr: 'Même cuisson ; une sauce tomate leur va très bien.'}
+    - to: vegetable-ravioli
+      ratio: 1
+      tip: {en: 'Mushroom ones have the most savoury depth.', fr: 'Ceux aux champignons ont le plus de caractère.'}
+
 - id: tartiflette
   options:
     - to: potato-gratin
