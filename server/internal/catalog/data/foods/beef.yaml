@@ -60,6 +60,7 @@
   proxy: {en: 'Ground beef preparation', fr: 'Préparation de bœuf haché'}
   density: 0.95
   packageGrams: 500
+  categoryTags: [en:beef-based-burger-with-15-fat]
   swaps: ground-red-meat
 
 - id: beef-burger

@@ -219,6 +219,7 @@
   proxy: {en: 'Skim milk powder', fr: 'Lait écrémé en poudre'}
   density: 0.45
   packageGrams: 900
+  categoryTags: [en:protein-powders]
 
 - id: infant-formula
   en: [Infant formula, baby formula, formula, baby milk, formula milk, follow-on milk]

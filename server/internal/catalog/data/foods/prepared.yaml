@@ -890,7 +890,7 @@
   agribalyse: {code: '25556', agriculture: 0.578, processing: 0.177, packaging: 0.482, transport: 0.278, retail: 0.0418}
   packageGrams: 400
   pieceGrams: 30
-  categoryTags: [en:vegetable-fritters]
+  categoryTags: [en:breaded-vegetables, en:vegetable-fritters]
 
 - id: french-fries
   en: [French fries, fries, frozen fries, oven fries, potato wedge, curly fries, sweet potato fries]
@@ -939,7 +939,14 @@
   agribalyse: {code: '4042', agriculture: 0.89, processing: 0.0867, packaging: 0.173, transport: 0.282, retail: 0.117}
   packageGrams: 600
   pieceGrams: 20
-  categoryTags: [en:duchesse-potatoes, en:frozen-duchesse-potatoes, en:frozen-pommes-dauphines, xx:pommes-dauphines]
+  categoryTags:
+    - en:duchesse-potatoes
+    - en:frozen-baked-potatoes
+    - en:frozen-duchesse-potatoes
+    - en:frozen-pommes-dauphines
+    - en:frozen-pommes-noisettes
+    - xx:pommes-dauphines
+    - xx:pommes-noisettes
 
 - id: mashed-potatoes
   en: [Mashed potatoes, mash]
