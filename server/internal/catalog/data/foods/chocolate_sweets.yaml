@@ -10,6 +10,7 @@
   packageGrams: 100
   pieceGrams: 100
   unitGrams: {bar: 100}
+  categoryTags: ['en:dark-chocolate-bar-with-less-than-70-cocoa', 'en:dark-chocolate-bar-with-more-than-70-cocoa', 'en:dark-chocolate-bar-without-sugar-and-with-artificial-sweeteners', 'en:dark-chocolates']
   swaps: dark-chocolate
 
 - id: milk-chocolate
@@ -24,6 +25,7 @@
   packageGrams: 100
   pieceGrams: 100
   unitGrams: {bar: 100}
+  categoryTags: ['en:filled-milk-chocolates', 'en:milk-chocolate-bar', 'en:milk-chocolate-filled-with-praline', 'en:milk-chocolates']
   swaps: milk-chocolate
 
 - id: white-chocolate
@@ -38,6 +40,7 @@
   packageGrams: 100
   pieceGrams: 100
   unitGrams: {bar: 100}
+  categoryTags: ['en:white-chocolates']
   swaps: milk-chocolate
 
 - id: nut-chocolate
@@ -52,6 +55,22 @@
   packageGrams: 100
   pieceGrams: 100
   unitGrams: {bar: 100}
+  categoryTags: ['en:milk-chocolate-with-dried-fruits', 'en:milk-chocolates-with-almonds', 'en:milk-chocolates-with-hazelnuts', 'en:milk-chocolates-with-praline', 'en:milk-chocolates-with-raisins']
+  swaps: filled-chocolate
+
+- id: dark-chocolate-with-nut
+  en: [Dark chocolate with nuts, dark chocolate with almonds]
+  fr: [Chocolat noir aux noisettes, chocolat noir aux amandes]
+  family: chocolate
+  aisle: snacks
+  illustration: chocolate-bar
+  contains: [dairy, soy, tree_nuts]
+  agribalyse: {code: '31070', agriculture: 11.9, processing: 0.187, packaging: 0.705, transport: 0.302, retail: 0.0209}
+  density: 0.7
+  packageGrams: 100
+  pieceGrams: 100
+  unitGrams: {bar: 100}
+  categoryTags: ['en:dark-chocolate-bar-with-dried-fruits', 'en:dark-chocolates-with-almonds', 'en:dark-chocolates-with-hazelnuts']
   swaps: filled-chocolate
 
 - id: baking-chocolate
@@ -67,6 +86,7 @@
   packageGrams: 200
   pieceGrams: 200
   unitGrams: {bar: 200}
+  categoryTags: ['en:chocolates', 'en:dark-chocolate-bars-for-cooking']
 
 - id: chocolate-chip
   en: [Chocolate chips, chocolate chunks, semisweet chocolate chips, semi-sweet chocolate chips, dark chocolate chips, milk chocolate chips, choc chips, chocolate morsels, chocolate shavings]
@@ -79,6 +99,7 @@
   density: 0.77
   packageGrams: 300
   unitGrams: {bar: 100, bag: 340}
+  categoryTags: ['en:chocolate-chips', 'en:chocolate-drops']
   swaps: chocolate-chip
 
 - id: cocoa-powder
@@ -91,6 +112,7 @@
   density: 0.36
   packageGrams: 225
   unitGrams: {bar: 100}
+  categoryTags: ['en:cocoa-powders']
 
 - id: chocolate-truffle
   en: [Chocolate truffles, box of chocolates, pralines, assorted chocolates, easter egg, chocolate egg, ferrero rocher, bonbons]
@@ -103,6 +125,7 @@
   packageGrams: 200
   pieceGrams: 12
   unitGrams: {bar: 100}
+  categoryTags: ['en:assorted-chocolates', 'en:bonbons', 'en:chocolate-confectioneries-filled-with-praline', 'en:chocolate-covered-nuts', 'en:chocolate-eggs', 'en:chocolate-truffles', 'en:easter-eggs', 'en:sugar-coated-chocolate-confectioneries']
   swaps: filled-chocolate
 
 - id: candy-bar
@@ -117,6 +140,7 @@
   packageGrams: 190
   pieceGrams: 48
   unitGrams: {bar: 48}
+  categoryTags: ['en:chocolate-bar-with-dried-fruits', 'en:chocolate-biscuity-bars', 'en:chocolate-confectionery-with-dairy-filling', 'en:chocolate-snack-bar-dairy-filling', 'en:chocolate-snack-bar-dairy-filling-with-sponge-cake', 'en:coated-chocolate-bar-without-biscuit', 'en:milk-chocolate-bar-with-nougat', 'en:peanut-butter-cups', 'fr:barres-chocolatees-a-la-noix-de-coco']
   swaps: candy-bar
 
 - id: chocolate-candy
@@ -130,6 +154,7 @@
   density: 0.88
   packageGrams: 200
   unitGrams: {bar: 100}
+  categoryTags: ['en:chocolate-candies', 'en:chocolate-covered-almonds', 'en:chocolate-covered-peanuts', 'en:chocolate-covered-raisins']
   swaps: candy-bar
 
 - id: chocolate-hazelnut-spread
@@ -144,6 +169,7 @@
   density: 1.25
   packageGrams: 400
   unitGrams: {bar: 100, jar: 400}
+  categoryTags: ['en:chocolate-spreads', 'en:cocoa-and-hazelnuts-spreads', 'en:hazelnut-spreads']
   swaps: chocolate-spread
 
 - id: chocolate-syrup
@@ -157,6 +183,7 @@
   density: 1.28
   packageGrams: 450
   unitGrams: {bar: 100, bottle: 450}
+  categoryTags: ['en:chocolate-sauce']
   swaps: chocolate-sauce
 
 - id: sugar
@@ -170,6 +197,7 @@
   packageGrams: 1000
   pieceGrams: 4
   unitGrams: {bag: 1000, cube: 4}
+  categoryTags: ['en:beet-sugars', 'en:granulated-sugars', 'en:sugars', 'en:white-sugars']
 
 - id: superfine-sugar
   en: [Superfine sugar, caster sugar, castor sugar, golden caster sugar]
@@ -182,6 +210,7 @@
   density: 0.84
   packageGrams: 1000
   unitGrams: {bag: 1000}
+  categoryTags: ['en:caster-sugars']
 
 - id: powdered-sugar
   en: [Powdered sugar, icing sugar, confectioners’ sugar]
@@ -194,6 +223,7 @@
   density: 0.51
   packageGrams: 500
   unitGrams: {bag: 1000}
+  categoryTags: ['en:powdered-sugars']
 
 - id: brown-sugar
   en: [Brown sugar, light brown sugar, dark brown sugar, soft brown sugar, muscovado sugar, muscovado, light muscovado sugar]
@@ -205,6 +235,7 @@
   density: 0.93
   packageGrams: 750
   unitGrams: {bag: 1000}
+  categoryTags: ['en:brown-sugars']
 
 - id: raw-sugar
   en: [Raw sugar, demerara sugar, demerara, turbinado sugar, turbinado, coarse sugar, sanding sugar, pearl sugar]
@@ -229,6 +260,7 @@
   density: 0.84
   packageGrams: 450
   unitGrams: {bag: 1000}
+  categoryTags: ['en:coconut-sugar', 'en:jaggery', 'en:palm-sugars', 'en:panela']
 
 - id: vanilla-sugar
   en: [Vanilla sugar, cinnamon sugar]
@@ -241,6 +273,7 @@
   packageGrams: 75
   pieceGrams: 7.5
   unitGrams: {bag: 7.5}
+  categoryTags: ['en:vanilla-sugars']
 
 - id: sweetener
   en: [Sweetener, stevia, sucralose, erythritol, xylitol, splenda, sugar substitute, monk fruit sweetener, artificial sweetener, allulose]
@@ -253,6 +286,7 @@
   packageGrams: 100
   pieceGrams: 1
   unitGrams: {bag: 100}
+  categoryTags: ['en:erythritol', 'en:saccharin', 'en:sucralose', 'en:sugar-substitutes', 'en:sweeteners', 'en:xylitol']
 
 - id: honey
   en: [Honey, runny honey, clear honey, raw honey, manuka honey, hot honey]
@@ -264,6 +298,7 @@
   density: 1.43
   packageGrams: 340
   unitGrams: {jar: 340, bottle: 340}
+  categoryTags: ['en:honeys']
 
 - id: maple-syrup
   en: [Maple syrup, maple, maple sugar]
@@ -275,6 +310,7 @@
   density: 1.33
   packageGrams: 340
   unitGrams: {jar: 340, bottle: 340}
+  categoryTags: ['en:maple-sugars', 'en:maple-syrups']
 
 - id: agave-syrup
   en: [Agave syrup, agave, agave nectar]
@@ -286,6 +322,7 @@
   density: 1.4
   packageGrams: 340
   unitGrams: {jar: 340, bottle: 340}
+  categoryTags: ['en:agave-syrups']
   swaps: agave
 
 - id: golden-syrup
@@ -299,6 +336,7 @@
   density: 1.33
   packageGrams: 450
   unitGrams: {jar: 340, bottle: 340}
+  categoryTags: ['en:date-syrups', 'en:rice-syrups']
 
 - id: corn-syrup
   en: [Corn syrup, light corn syrup, glucose syrup, liquid glucose, dark corn syrup]
@@ -311,6 +349,7 @@
   density: 1.44
   packageGrams: 600
   unitGrams: {jar: 340, bottle: 340}
+  categoryTags: ['en:corn-syrups']
 
 - id: molasses
   en: [Molasses, treacle, black treacle, blackstrap molasses]
@@ -323,6 +362,7 @@
   density: 1.42
   packageGrams: 450
   unitGrams: {jar: 340, bottle: 340}
+  categoryTags: ['en:molasses', 'en:treacle']
 
 - id: simple-syrup
   en: [Simple syrup, sugar syrup, vanilla syrup, coffee syrup]
@@ -334,6 +374,7 @@
   density: 1.25
   packageGrams: 340
   unitGrams: {jar: 340, bottle: 340}
+  categoryTags: ['en:simple-syrups', 'en:syrup-for-canned-fruits']
 
 - id: caramel-sauce
   en: [Caramel sauce, dulce de leche, caramel, salted caramel, toffee sauce, butterscotch sauce]
@@ -346,6 +387,7 @@
   density: 1.28
   packageGrams: 340
   unitGrams: {jar: 340, bottle: 340}
+  categoryTags: ['en:caramels', 'en:milk-jams']
 
 - id: jam
   en: [Jam, strawberry jam, jelly, preserves, fruit spread, grape jelly, strawberry preserves, strawberry jelly, fig jam, conserve, redcurrant jelly, pepper jelly]
@@ -357,6 +399,7 @@
   density: 1.35
   packageGrams: 350
   unitGrams: {jar: 350}
+  categoryTags: ['en:berry-jams', 'en:figs-jams', 'en:fruit-and-vegetable-preserves', 'en:jams', 'en:low-sugar-fruit-jam', 'en:redcurrants-jellies', 'en:strawberry-jams']
 
 - id: raspberry-jam
   en: [Raspberry jam, raspberry preserves, blackberry jam, blueberry jam, blackcurrant jam]
@@ -368,6 +411,7 @@
   density: 1.35
   packageGrams: 350
   unitGrams: {jar: 350}
+  categoryTags: ['en:blackberry-jams', 'en:blackcurrant-jams', 'en:blueberry-jams', 'en:raspberry-jams']
 
 - id: apricot-jam
   en: [Apricot jam, apricot preserves, peach jam, peach preserves, plum jam]
@@ -379,6 +423,7 @@
   density: 1.35
   packageGrams: 350
   unitGrams: {jar: 350}
+  categoryTags: ['en:apricot-jams', 'en:peach-jams', 'en:pear-jams', 'en:plum-jams']
 
 - id: cherry-jam
   en: [Cherry jam, cherry preserves]
@@ -390,6 +435,7 @@
   density: 1.35
   packageGrams: 350
   unitGrams: {jar: 350}
+  categoryTags: ['en:cherry-jams']
 
 - id: marmalade
   en: [Marmalade, orange marmalade]
@@ -401,6 +447,7 @@
   density: 1.35
   packageGrams: 350
   unitGrams: {jar: 350}
+  categoryTags: ['en:marmalades', 'en:orange-jams']
 
 - id: lemon-curd
   en: [Lemon curd, curd, lime curd]
@@ -414,6 +461,7 @@
   density: 1.25
   packageGrams: 350
   unitGrams: {jar: 350}
+  categoryTags: ['en:lemon-curds']
 
 - id: chestnut-spread
   en: [Chestnut spread, chestnut cream]
@@ -426,6 +474,7 @@
   density: 1.25
   packageGrams: 350
   unitGrams: {jar: 350}
+  categoryTags: ['en:chestnut-spreads', 'en:vanilla-flavoured-chestnut-cream']
 
 - id: fruit-coulis
   en: [Fruit coulis, raspberry coulis, strawberry sauce, raspberry sauce, coulis]
@@ -437,6 +486,7 @@
   density: 1.1
   packageGrams: 200
   unitGrams: {jar: 350}
+  categoryTags: ['en:fruits-coulis']
 
 - id: sweet-mincemeat
   en: [Sweet mincemeat, fruit mincemeat]
@@ -463,6 +513,7 @@
   density: 1.05
   packageGrams: 350
   unitGrams: {jar: 350}
+  categoryTags: ['en:speculoos-spreads']
   swaps: cookie-butter
 
 - id: candy
@@ -478,6 +529,7 @@
   packageGrams: 200
   pieceGrams: 5
   unitGrams: {bag: 200}
+  categoryTags: ['en:candies']
 
 - id: gummy-candy
   en: [Gummy candy, gummy bears, gummies, jelly beans, wine gums, jelly babies, fruit snacks, haribo, gummy worms, gumdrops]
@@ -492,6 +544,7 @@
   packageGrams: 200
   pieceGrams: 3
   unitGrams: {bag: 200}
+  categoryTags: ['en:gummi-candies']
 
 - id: hard-candy
   en: [Hard candy, lollipop, boiled sweets, candy cane, peppermint candy, breath mints]
@@ -505,6 +558,7 @@
   packageGrams: 200
   pieceGrams: 6
   unitGrams: {bag: 200}
+  categoryTags: ['en:candy-canes', 'en:hard-candies', 'en:lollipops']
 
 - id: licorice
   en: [Licorice, liquorice]
@@ -532,6 +586,7 @@
   packageGrams: 280
   pieceGrams: 7
   unitGrams: {bag: 200}
+  categoryTags: ['en:marshmallows']
 
 - id: toffee
   en: [Toffee, fudge, caramel candy, soft caramels, butterscotch, toffee bits, butterscotch chips]
@@ -545,6 +600,7 @@
   packageGrams: 200
   pieceGrams: 10
   unitGrams: {bag: 200}
+  categoryTags: ['en:fudge', 'en:soft-caramel-candy']
 
 - id: nougat
   en: [Nougat, turron, halva]
@@ -557,6 +613,7 @@
   packageGrams: 200
   pieceGrams: 14
   unitGrams: {bag: 200}
+  categoryTags: ['en:halva', 'en:nougats', 'en:turron']
 
 - id: fruit-jelly
   en: [Fruit jellies, turkish delight, fruit leather, quince paste, membrillo]
@@ -568,6 +625,7 @@
   packageGrams: 200
   pieceGrams: 15
   unitGrams: {bag: 200}
+  categoryTags: ['en:fruit-jellies', 'en:fruit-pastes', 'en:turkish-delight']
 
 - id: chewing-gum
   en: [Chewing gum, gum, bubble gum]
@@ -580,6 +638,7 @@
   packageGrams: 60
   pieceGrams: 2
   unitGrams: {bag: 200}
+  categoryTags: ['en:chewing-gum', 'en:sugar-free-chewing-gum']
 
 - id: marzipan
   en: [Marzipan, almond paste]
@@ -592,6 +651,7 @@
   density: 0.96
   packageGrams: 250
   unitGrams: {bag: 200}
+  categoryTags: ['en:marzipan']
 
 - id: sprinkle
   en: [Sprinkles, hundreds and thousands, nonpareils, jimmies, cake decorations]
@@ -605,6 +665,7 @@
   density: 0.8
   packageGrams: 80
   unitGrams: {bag: 200}
+  categoryTags: ['en:sprinkles']
 
 - id: frosting
   en: [Frosting, icing, buttercream, fondant, royal icing, vanilla frosting, cream cheese frosting, chocolate frosting, fondant icing]
@@ -632,6 +693,7 @@
   density: 0.42
   packageGrams: 250
   pieceGrams: 12
+  categoryTags: ['en:assortments-of-biscuits', 'en:biscuit-with-milk', 'en:biscuits', 'en:biscuits-with-nuts', 'en:crepes-dentelle', 'en:diet-crispy-biscuit', 'en:dry-biscuits', 'en:florentines', 'en:palmiers', 'en:plain-biscuit', 'en:puff-pastry-biscuit-from-bakery']
   swaps: plain-cookie
 
 - id: chocolate-chip-cookie
@@ -645,6 +707,7 @@
   density: 0.42
   packageGrams: 250
   pieceGrams: 16
+  categoryTags: ['en:chocolate-chip-cookies']
   swaps: chocolate-cookie
 
 - id: chocolate-coated-cookie
@@ -659,6 +722,7 @@
   density: 0.42
   packageGrams: 250
   pieceGrams: 16
+  categoryTags: ['en:biscuit-with-a-chocolate-bar-covering', 'en:breakfast-biscuit-with-chocolate', 'en:butter-biscuit-with-chocolate', 'en:chocolate-biscuits', 'en:chocolate-covered-biscuits', 'en:crispy-biscuit-with-reduced-fat-chocolate', 'en:shortbread-biscuit-with-butter-and-chocolate', 'en:shortbread-biscuit-with-chocolate', 'en:shortbread-cookie-with-chocolate', 'en:shortbread-cookie-with-cocoa', 'en:shortbread-cookie-with-praline', 'en:tartlet-biscuits-with-chocolate']
   swaps: chocolate-cookie
 
 - id: sandwich-cookie
@@ -673,6 +737,7 @@
   density: 0.42
   packageGrams: 300
   pieceGrams: 12
+  categoryTags: ['en:biscuit-cookie-snack-w-chocolate-filling', 'en:chocolate-sandwich-cookies']
   swaps: chocolate-cookie
 
 - id: shortbread
@@ -686,6 +751,7 @@
   density: 0.42
   packageGrams: 200
   pieceGrams: 15
+  categoryTags: ['en:shortbread', 'en:shortbread-cookies']
   swaps: plain-cookie
 
 - id: tea-biscuit
@@ -699,6 +765,7 @@
   density: 0.36
   packageGrams: 200
   pieceGrams: 8
+  categoryTags: ['en:petit-beurre']
 
 - id: graham-cracker
   en: [Graham crackers, digestive biscuit, digestive, graham cracker crumbs, biscuit crumbs]
@@ -713,6 +780,7 @@
   packageGrams: 400
   pieceGrams: 15
   unitGrams: {sheet: 15}
+  categoryTags: ['en:biscuit-with-vegetal-fat']
 
 - id: oatmeal-cookie
   en: [Oatmeal cookies, oat biscuit, hobnob, oatmeal raisin cookie, breakfast biscuit, belvita]
@@ -726,6 +794,7 @@
   density: 0.42
   packageGrams: 300
   pieceGrams: 15
+  categoryTags: ['en:breakfast-biscuit', 'en:breakfast-biscuit-with-cereals-fortified-with-vitamins-and-chemical-elements']
   swaps: plain-cookie
 
 - id: speculoos
@@ -739,6 +808,7 @@
   density: 0.42
   packageGrams: 250
   pieceGrams: 8
+  categoryTags: ['en:speculoos']
   swaps: plain-cookie
 
 - id: fig-bar
@@ -752,6 +822,7 @@
   agribalyse: {code: '24037', agriculture: 1.73, processing: 0.178, packaging: 0.88, transport: 0.231, retail: 0.0269}
   packageGrams: 200
   pieceGrams: 16
+  categoryTags: ['en:biscuit-filled-with-fruit-paste', 'en:fruit-biscuits', 'en:fruit-biscuits-with-reduced-fat', 'en:reduced-fat-biscuit-bar-filled-with-fruits', 'en:shortbread-biscuit-with-fruits', 'en:shortbread-cookie-with-apple', 'en:shortbread-cookie-with-red-berries', 'en:snack-biscuit-with-fruits-filling', 'en:sponge-cake-biscuits-with-fruits-covering', 'en:tartlet-biscuits-with-fruit-preparation']
   swaps: fruit-cookie
 
 - id: jaffa-cake
@@ -764,6 +835,7 @@
   agribalyse: {code: '24686', agriculture: 1.21, processing: 0.213, packaging: 0.751, transport: 0.269, retail: 0.0269}
   packageGrams: 150
   pieceGrams: 12
+  categoryTags: ['en:jaffa-cakes']
 
 - id: wafer
   en: [Wafers, wafer cookie, wafer biscuit, stroopwafel]
@@ -775,7 +847,22 @@
   agribalyse: {code: '24313', agriculture: 2.28, processing: 0.187, packaging: 0.751, transport: 0.208, retail: 0.0271}
   packageGrams: 175
   pieceGrams: 9
+  categoryTags: ['en:hazelnut-cream-stuffed-wafers', 'en:vanilla-stuffed-wafers', 'en:wafers']
   swaps: plain-cookie
+
+- id: chocolate-wafer
+  en: [Chocolate wafers, chocolate wafer biscuit]
+  fr: [Gaufrettes au chocolat]
+  family: cookie
+  aisle: snacks
+  illustration: cookie
+  contains: [dairy, egg, gluten, soy, tree_nuts]
+  agribalyse: {code: '24311', agriculture: 6.42, processing: 0.226, packaging: 0.751, transport: 0.241, retail: 0.0271}
+  density: 0.42
+  packageGrams: 175
+  pieceGrams: 9
+  categoryTags: ['en:chocolate-stuffed-wafers']
+  swaps: chocolate-cookie
 
 - id: ladyfinger
   en: [Ladyfingers, sponge finger, savoiardi, lady finger]
@@ -788,6 +875,7 @@
   agribalyse: {code: '24430', agriculture: 0.951, processing: 0.172, packaging: 0.88, transport: 0.166, retail: 0.0269}
   packageGrams: 200
   pieceGrams: 9
+  categoryTags: ['en:sponge-fingers-biscuit']
 
 - id: biscotti
   en: [Biscotti, amaretti, cantucci, almond cookie, amaretti biscuit]
@@ -800,6 +888,7 @@
   density: 0.42
   packageGrams: 200
   pieceGrams: 15
+  categoryTags: ['en:almond-cookies', 'en:amaretti', 'en:cantucci']
   swaps: plain-cookie
 
 - id: macaron
@@ -812,6 +901,7 @@
   agribalyse: {code: '23024', agriculture: 5.17, processing: 0.261, packaging: 0.566, transport: 0.234, retail: 0.0269}
   packageGrams: 150
   pieceGrams: 13
+  categoryTags: ['en:macarons']
   swaps: macaron
 
 - id: coconut-macaroon
@@ -824,6 +914,7 @@
   agribalyse: {code: '23033', agriculture: 0.827, processing: 0.16, packaging: 0.566, transport: 0.213, retail: 0.0269}
   packageGrams: 200
   pieceGrams: 25
+  categoryTags: ['en:coconut-macaroons']
 
 - id: meringue
   en: [Meringues, meringue nest, pavlova]
@@ -835,6 +926,7 @@
   agribalyse: {code: '24520', agriculture: 0.952, processing: 0.163, packaging: 0.751, transport: 0.153, retail: 0.0269}
   packageGrams: 100
   pieceGrams: 13
+  categoryTags: ['en:meringues']
 
 - id: ice-cream-cone
   en: [Ice cream cones, waffle cone, sugar cone]
@@ -846,6 +938,7 @@
   agribalyse: {code: '24685', agriculture: 2.28, processing: 0.187, packaging: 0.751, transport: 0.208, retail: 0.0269}
   packageGrams: 120
   pieceGrams: 10
+  categoryTags: ['en:cone-wafer-for-ice-cream']
 
 - id: toaster-pastry
   en: [Toaster pastries, pop-tart]
@@ -858,6 +951,7 @@
   proxy: {en: 'Fruit-topped biscuits', fr: 'Biscuits nappés aux fruits'}
   packageGrams: 380
   pieceGrams: 50
+  categoryTags: ['en:toaster-pastries']
 
 - id: cake
   en: [Cake, sponge cake, birthday cake, vanilla cake, victoria sponge, angel food cake, carrot cake, layer cake, swiss roll]
@@ -870,6 +964,7 @@
   packageGrams: 600
   pieceGrams: 600
   unitGrams: {slice: 80}
+  categoryTags: ['en:cakes', 'en:caneles', 'en:carrot-cakes', 'en:fraisiers', 'en:framboisiers', 'en:savoy-style-sponge-cake', 'en:sponge-cake-with-fruit-mousse', 'en:sponge-cakes']
   swaps: plain-cake
 
 - id: chocolate-cake
@@ -883,6 +978,7 @@
   packageGrams: 600
   pieceGrams: 600
   unitGrams: {slice: 80}
+  categoryTags: ['en:chocolate-cakes', 'en:chocolate-madeleines', 'en:chocolate-pies', 'en:chocolate-soft-cake', 'en:soft-cake-filled-with-chocolate', 'en:sponge-cake-filled-and-covered-with-chocolate', 'en:yule-log']
   swaps: chocolate-cake
 
 - id: brownie
@@ -896,6 +992,7 @@
   packageGrams: 285
   pieceGrams: 55
   unitGrams: {slice: 80}
+  categoryTags: ['en:brownies']
   swaps: chocolate-cake
 
 - id: pound-cake
@@ -909,6 +1006,7 @@
   packageGrams: 450
   pieceGrams: 450
   unitGrams: {slice: 40}
+  categoryTags: ['en:financiers', 'en:marble-cakes', 'en:pound-cake']
   swaps: plain-cake
 
 - id: lemon-cake
@@ -922,6 +1020,8 @@
   packageGrams: 450
   pieceGrams: 400
   unitGrams: {slice: 50}
+  categoryTags: ['en:lemon-cake']
+  swaps: small-cake
 
 - id: fruit-cake
   en: [Fruit cake, fruitcake, christmas cake, christmas pudding, banana bread, stollen]
@@ -934,6 +1034,7 @@
   packageGrams: 450
   pieceGrams: 450
   unitGrams: {slice: 50}
+  categoryTags: ['en:banana-breads', 'en:christmas-puddings', 'en:fruit-cakes', 'en:stollen']
   swaps: plain-cake
 
 - id: gingerbread
@@ -947,6 +1048,7 @@
   packageGrams: 350
   pieceGrams: 350
   unitGrams: {slice: 25}
+  categoryTags: ['en:gingerbreads']
 
 - id: muffin
   en: [Muffins, blueberry muffin, cupcake, chocolate muffin, fairy cake, snack cake]
@@ -959,6 +1061,7 @@
   packageGrams: 360
   pieceGrams: 90
   unitGrams: {slice: 80}
+  categoryTags: ['en:blueberry-muffins', 'en:chocolate-muffins', 'en:fairy-cakes', 'en:muffins']
   swaps: plain-cake
 
 - id: madeleine
@@ -972,6 +1075,7 @@
   packageGrams: 300
   pieceGrams: 25
   unitGrams: {slice: 80}
+  categoryTags: ['en:madeleines']
 
 - id: doughnut
   en: [Doughnuts, donut, jam doughnut, churro]
@@ -984,6 +1088,7 @@
   packageGrams: 360
   pieceGrams: 60
   unitGrams: {slice: 80}
+  categoryTags: ['en:churros', 'en:doughnuts', 'en:jam-doughnuts', 'en:sweet-fritters']
 
 - id: apple-pie
   en: [Apple pie, apple tart, pie, apple turnover, apple strudel, tarte tatin]
@@ -996,6 +1101,7 @@
   packageGrams: 600
   pieceGrams: 600
   unitGrams: {slice: 110}
+  categoryTags: ['en:apple-pies', 'en:apple-turnovers', 'en:norman-style-pies', 'en:tatin-tart']
 
 - id: fruit-tart
   en: [Fruit tart, fruit pie, cherry pie, pumpkin pie, mince pie, jam tart, blueberry pie, bakewell tart]
@@ -1008,6 +1114,7 @@
   packageGrams: 500
   pieceGrams: 500
   unitGrams: {slice: 110}
+  categoryTags: ['en:fruit-tartlets', 'en:fruit-tarts', 'en:pear-tart-with-almonds', 'en:sweet-pies']
 
 - id: lemon-tart
   en: [Lemon tart, lemon meringue pie, key lime pie]
@@ -1020,6 +1127,7 @@
   packageGrams: 500
   pieceGrams: 500
   unitGrams: {slice: 110}
+  categoryTags: ['en:lemon-tarts']
   swaps: plain-cake
 
 - id: fruit-crumble
@@ -1033,6 +1141,7 @@
   packageGrams: 500
   pieceGrams: 500
   unitGrams: {slice: 80}
+  categoryTags: ['en:crumbles']
 
 - id: cheesecake
   en: [Cheesecake]
@@ -1045,6 +1154,7 @@
   packageGrams: 550
   pieceGrams: 550
   unitGrams: {slice: 100}
+  categoryTags: ['en:cheesecakes']
   swaps: plain-cake
 
 - id: eclair
@@ -1058,6 +1168,7 @@
   packageGrams: 280
   pieceGrams: 70
   unitGrams: {slice: 80}
+  categoryTags: ['en:cream-puff', 'en:eclairs', 'en:paris-brest']
   swaps: plain-cake
 
 - id: king-cake
@@ -1071,6 +1182,7 @@
   packageGrams: 500
   pieceGrams: 500
   unitGrams: {slice: 80}
+  categoryTags: ['en:puff-pastry-king-cakes']
   swaps: plain-cake
 
 - id: baklava
@@ -1084,6 +1196,8 @@
   packageGrams: 250
   pieceGrams: 35
   unitGrams: {slice: 80}
+  categoryTags: ['en:baklava']
+  swaps: small-cake
 
 - id: cake-mix
   en: [Cake mix, yellow cake mix, white cake mix, muffin mix, vanilla cake mix]
@@ -1098,6 +1212,7 @@
   packageGrams: 430
   pieceGrams: 430
   unitGrams: {slice: 80}
+  categoryTags: ['en:baking-mixes', 'en:cake-mixes']
 
 - id: brownie-mix
   en: [Brownie mix, chocolate cake mix, devil’s food cake mix]
@@ -1125,6 +1240,7 @@
   density: 1.1
   packageGrams: 400
   pieceGrams: 110
+  categoryTags: ['en:coffee-creamy-puddings', 'en:creamy-puddings', 'en:refrigerated-caramel-creamy-puddings', 'en:refrigerated-custard-dessert-with-reduced-fat']
 
 - id: chocolate-pudding
   en: [Chocolate pudding, chocolate dessert pot]
@@ -1137,6 +1253,7 @@
   density: 1.1
   packageGrams: 400
   pieceGrams: 110
+  categoryTags: ['en:liegeois', 'en:refrigerated-chocolate-creamy-puddings']
   swaps: chocolate-dessert
 
 - id: chocolate-mousse
@@ -1150,6 +1267,7 @@
   density: 0.55
   packageGrams: 240
   pieceGrams: 60
+  categoryTags: ['en:chocolate-mousses']
   swaps: rich-dessert
 
 - id: tiramisu
@@ -1162,6 +1280,7 @@
   agribalyse: {code: '19698', agriculture: 7.43, processing: 2.17, packaging: 0.518, transport: 0.482, retail: 0.0418}
   packageGrams: 400
   pieceGrams: 100
+  categoryTags: ['en:tiramisu']
   swaps: rich-dessert
 
 - id: custard
@@ -1175,6 +1294,7 @@
   density: 1.1
   packageGrams: 500
   unitGrams: {can: 400}
+  categoryTags: ['en:custards-and-pastry-creams', 'en:light-custard-cream-with-vanilla']
 
 - id: creme-caramel
   en: [Crème caramel, flan, egg custard, custard tart]
@@ -1187,6 +1307,7 @@
   density: 1.1
   packageGrams: 400
   pieceGrams: 100
+  categoryTags: ['en:custard-puddings-with-caramel-sauce', 'en:floating-island', 'en:refrigerated-flan-with-eggs']
 
 - id: creme-brulee
   en: [Crème brûlée]
@@ -1198,6 +1319,7 @@
   agribalyse: {code: '39213', agriculture: 1.21, processing: 0.224, packaging: 0.442, transport: 0.26, retail: 0.0417}
   packageGrams: 200
   pieceGrams: 100
+  categoryTags: ['en:creme-brulee']
 
 - id: panna-cotta
   en: [Panna cotta, trifle]
@@ -1209,6 +1331,7 @@
   agribalyse: {code: '19685', agriculture: 1.35, processing: 0.28, packaging: 0.442, transport: 0.262, retail: 0.0417}
   packageGrams: 200
   pieceGrams: 100
+  categoryTags: ['en:panna-cottas', 'en:trifles']
 
 - id: rice-pudding
   en: [Rice pudding, tapioca pudding, semolina pudding]
@@ -1222,6 +1345,7 @@
   packageGrams: 400
   pieceGrams: 115
   unitGrams: {can: 400}
+  categoryTags: ['en:canned-rice-puddings', 'en:canned-semolina-puddings', 'en:refrigerated-rice-pudding-with-caramel-sauce', 'en:refrigerated-semolina-puddings-with-raisins-and-caramel-sauce', 'en:rice-puddings', 'en:semolina-puddings']
 
 - id: pudding-mix
   en: [Pudding mix, instant pudding, custard powder, instant pudding mix, vanilla pudding mix, instant vanilla pudding]
@@ -1261,6 +1385,7 @@
   agribalyse: {code: '39515', agriculture: 1.06, processing: 0.194, packaging: 0.392, transport: 0.226, retail: 0.0665}
   density: 0.56
   packageGrams: 550
+  categoryTags: ['en:frozen-desserts', 'en:ice-cream-candy-chocolate-bars', 'en:ice-creams', 'en:luxury-ice-cream-in-a-box', 'en:sundae-ice-cream']
 
 - id: ice-cream-bar
   en: [Ice cream bars, ice cream sandwich, choc ice, magnum, cornetto]
@@ -1273,6 +1398,7 @@
   packageGrams: 300
   pieceGrams: 75
   unitGrams: {bar: 75}
+  categoryTags: ['en:ice-cream-bars', 'en:ice-cream-bars-coated-with-chocolate', 'en:ice-cream-sandwiches']
   swaps: ice-cream-bar
 
 - id: frozen-yogurt
@@ -1285,6 +1411,7 @@
   agribalyse: {code: '39517', agriculture: 1.06, processing: 0.194, packaging: 0.392, transport: 0.226, retail: 0.0665}
   density: 0.61
   packageGrams: 550
+  categoryTags: ['en:frozen-yogurts']
 
 - id: ice-cream-cake
   en: [Ice cream cake, frozen dessert, baked alaska]
@@ -1296,6 +1423,7 @@
   agribalyse: {code: '39533', agriculture: 1.06, processing: 0.194, packaging: 0.64, transport: 0.235, retail: 0.0665}
   density: 0.56
   packageGrams: 550
+  categoryTags: ['en:baked-alaska', 'en:ice-cream-ball-filled-and-coated', 'en:ice-cream-logs', 'en:iced-nougat', 'en:layered-ice-cream-blocks', 'en:vacherin-ice-cream']
 
 - id: sorbet
   en: [Sorbet, lemon sorbet, mango sorbet, raspberry sorbet, italian ice, sherbet]
@@ -1306,6 +1434,7 @@
   agribalyse: {code: '39524', agriculture: 0.301, processing: 0.143, packaging: 0.347, transport: 0.328, retail: 0.0666}
   density: 0.75
   packageGrams: 550
+  categoryTags: ['en:lemon-sorbets', 'en:mango-sorbets', 'en:raspberry-sorbets', 'en:sorbet-tub', 'en:sorbets']
 
 - id: ice-pop
   en: [Ice pops, popsicle, ice lolly, freezer pop, freezies]
@@ -1317,3 +1446,4 @@
   agribalyse: {code: '39526', agriculture: 0.281, processing: 0.169, packaging: 0.73, transport: 0.254, retail: 0.0665}
   packageGrams: 480
   pieceGrams: 60
+  categoryTags: ['en:ice-pops', 'en:sorbets-on-stick']

@@ -9,6 +9,7 @@
   packageGrams: 30
   pieceGrams: 30
   unitGrams: {bunch: 30, sprig: 2.5, handful: 15, stalk: 3, leaf: 0.5}
+  categoryTags: ['en:basils']
 
 - id: parsley
   en: [Parsley, fresh parsley, flat-leaf parsley, italian parsley, curly parsley, parsley leaves, flatleaf parsley]
@@ -21,6 +22,7 @@
   packageGrams: 60
   pieceGrams: 30
   unitGrams: {bunch: 60, sprig: 1, handful: 15, stalk: 3}
+  categoryTags: ['en:fresh-parsley', 'en:parsley']
 
 - id: cilantro
   en: [Cilantro, fresh coriander, coriander leaves, fresh cilantro, cilantro leaves, culantro]
@@ -34,6 +36,7 @@
   packageGrams: 60
   pieceGrams: 30
   unitGrams: {bunch: 60, sprig: 2, handful: 15, stalk: 3}
+  categoryTags: ['en:coriander-leaves']
 
 - id: mint
   en: [Mint, fresh mint, mint leaves, spearmint, peppermint]
@@ -46,6 +49,7 @@
   packageGrams: 30
   pieceGrams: 30
   unitGrams: {bunch: 30, sprig: 1, handful: 15, stalk: 3, leaf: 0.15}
+  categoryTags: ['en:mint']
 
 - id: dill
   en: [Dill, fresh dill, dill weed, dill fronds]
@@ -58,6 +62,7 @@
   packageGrams: 30
   pieceGrams: 30
   unitGrams: {bunch: 30, sprig: 1, handful: 15, stalk: 3}
+  categoryTags: ['en:dill']
 
 - id: chive
   en: [Chives, fresh chives, garlic chives]
@@ -70,6 +75,7 @@
   packageGrams: 30
   pieceGrams: 30
   unitGrams: {bunch: 30, sprig: 1, handful: 15, stalk: 3}
+  categoryTags: ['en:chives']
 
 - id: rosemary
   en: [Rosemary, fresh rosemary, rosemary leaves]
@@ -82,6 +88,7 @@
   packageGrams: 20
   pieceGrams: 30
   unitGrams: {bunch: 20, sprig: 2, handful: 15, stalk: 3}
+  categoryTags: ['en:rosemary']
 
 - id: thyme
   en: [Thyme, fresh thyme, thyme leaves, lemon thyme]
@@ -94,6 +101,7 @@
   packageGrams: 20
   pieceGrams: 30
   unitGrams: {bunch: 20, sprig: 1, handful: 15, stalk: 3}
+  categoryTags: ['en:thyme']
 
 - id: sage
   en: [Sage, fresh sage, sage leaves]
@@ -106,6 +114,7 @@
   packageGrams: 20
   pieceGrams: 30
   unitGrams: {bunch: 20, sprig: 1, handful: 15, stalk: 3, leaf: 0.5}
+  categoryTags: ['en:sage']
 
 - id: tarragon
   en: [Tarragon, fresh tarragon]
@@ -118,6 +127,7 @@
   packageGrams: 20
   pieceGrams: 30
   unitGrams: {bunch: 20, sprig: 1, handful: 15, stalk: 3}
+  categoryTags: ['en:tarragon']
 
 - id: chervil
   en: [Chervil]
@@ -130,6 +140,7 @@
   packageGrams: 30
   pieceGrams: 30
   unitGrams: {bunch: 30, sprig: 1, handful: 15, stalk: 3}
+  categoryTags: ['en:fresh-chervil']
 
 - id: fresh-oregano
   en: [Fresh oregano, fresh marjoram, fresh oregano leaves]
@@ -143,6 +154,7 @@
   packageGrams: 20
   pieceGrams: 30
   unitGrams: {bunch: 20, sprig: 1, handful: 15, stalk: 3}
+  categoryTags: ['en:fresh-oregano']
 
 - id: fresh-herb
   en: [Fresh herbs, herbs, soft herbs, shiso, lovage, lemon balm, lemon verbena]
@@ -156,6 +168,7 @@
   packageGrams: 30
   pieceGrams: 30
   unitGrams: {bunch: 30, sprig: 1, handful: 15, stalk: 3}
+  categoryTags: ['en:lemon-balm', 'en:lemon-verbena']
 
 - id: wild-garlic
   en: [Wild garlic, ramps, garlic scapes]
@@ -169,6 +182,7 @@
   packageGrams: 60
   pieceGrams: 30
   unitGrams: {bunch: 60, sprig: 1, handful: 15, stalk: 3}
+  categoryTags: ['en:wild-garlic']
 
 - id: lemongrass
   en: [Lemongrass, lemon grass, lemongrass paste]
@@ -182,6 +196,7 @@
   packageGrams: 60
   pieceGrams: 20
   unitGrams: {bunch: 30, sprig: 1, handful: 15, stalk: 20, stick: 20}
+  categoryTags: ['en:lemon-grass']
 
 - id: makrut-lime-leaf
   en: [Makrut lime leaves, kaffir lime leaves, lime leaves, curry leaves, pandan leaves]
@@ -208,6 +223,7 @@
   packageGrams: 15
   pieceGrams: 1
   unitGrams: {bunch: 30, sprig: 1, handful: 15, stalk: 3}
+  categoryTags: ['en:edible-flowers']
 
 - id: ginger
   en: [Ginger, fresh ginger, ginger root, root ginger, gingerroot, ginger paste]
@@ -220,6 +236,7 @@
   packageGrams: 100
   pieceGrams: 30
   unitGrams: {slice: 2.2}
+  categoryTags: ['en:fresh-ginger-rhizomes']
 
 - id: galangal
   en: [Galangal, fresh turmeric, turmeric root]
@@ -233,6 +250,7 @@
   packageGrams: 100
   pieceGrams: 25
   unitGrams: {slice: 2.2}
+  categoryTags: ['en:galangal']
 
 - id: oregano
   en: [Oregano, dried oregano, mexican oregano, ground oregano]
@@ -244,6 +262,7 @@
   density: 0.2
   packageGrams: 20
   unitGrams: {jar: 20, sprig: 0.3}
+  categoryTags: ['en:oregano']
 
 - id: dried-basil
   en: [Dried basil]
@@ -255,6 +274,7 @@
   density: 0.14
   packageGrams: 20
   unitGrams: {jar: 20}
+  categoryTags: ['en:dried-basils']
 
 - id: dried-thyme
   en: [Dried thyme, ground thyme]
@@ -266,6 +286,7 @@
   density: 0.2
   packageGrams: 20
   unitGrams: {jar: 20}
+  categoryTags: ['en:dried-thyme']
 
 - id: dried-rosemary
   en: [Dried rosemary]
@@ -277,6 +298,7 @@
   density: 0.24
   packageGrams: 20
   unitGrams: {jar: 20}
+  categoryTags: ['en:dried-rosemary']
 
 - id: dried-sage
   en: [Dried sage, ground sage, rubbed sage]
@@ -288,6 +310,7 @@
   density: 0.14
   packageGrams: 20
   unitGrams: {jar: 20}
+  categoryTags: ['en:dried-sage']
 
 - id: dried-parsley
   en: [Dried parsley, parsley flakes]
@@ -299,6 +322,7 @@
   density: 0.1
   packageGrams: 20
   unitGrams: {jar: 20}
+  categoryTags: ['en:dried-parsley']
 
 - id: dried-dill
   en: [Dried dill, dried dill weed]
@@ -311,6 +335,7 @@
   density: 0.2
   packageGrams: 20
   unitGrams: {jar: 20}
+  categoryTags: ['en:dried-dill']
 
 - id: dried-mint
   en: [Dried mint]
@@ -323,6 +348,7 @@
   density: 0.1
   packageGrams: 20
   unitGrams: {jar: 20}
+  categoryTags: ['en:dried-mint']
 
 - id: dried-tarragon
   en: [Dried tarragon]
@@ -335,6 +361,7 @@
   density: 0.12
   packageGrams: 20
   unitGrams: {jar: 20}
+  categoryTags: ['en:dried-tarragon']
 
 - id: marjoram
   en: [Marjoram, dried marjoram]
@@ -346,6 +373,7 @@
   density: 0.12
   packageGrams: 20
   unitGrams: {jar: 20, sprig: 0.3}
+  categoryTags: ['en:dried-marjoram', 'en:marjoram']
 
 - id: summer-savory
   en: [Summer savory, savory, winter savory]
@@ -357,6 +385,7 @@
   density: 0.28
   packageGrams: 20
   unitGrams: {jar: 20, sprig: 0.3}
+  categoryTags: ['en:savory']
 
 - id: bay-leaf
   en: [Bay leaves, bay, laurel leaf, dried bay leaf]
@@ -369,6 +398,7 @@
   packageGrams: 10
   pieceGrams: 0.2
   unitGrams: {jar: 10, leaf: 0.2, sprig: 1}
+  categoryTags: ['en:bay-laurel']
 
 - id: herbes-de-provence
   en: [Herbes de Provence, mixed herbs, dried herbs, dried mixed herbs, herbs de provence]
@@ -381,6 +411,7 @@
   density: 0.2
   packageGrams: 20
   unitGrams: {jar: 20}
+  categoryTags: ['en:mixed-herbs']
 
 - id: italian-seasoning
   en: [Italian seasoning, italian herbs, poultry seasoning, greek seasoning, herb seasoning]
@@ -405,6 +436,7 @@
   packageGrams: 20
   pieceGrams: 3
   unitGrams: {jar: 20}
+  categoryTags: ['en:bouquet-garni']
 
 - id: zaatar
   en: [Za’atar, zatar, dukkah]
@@ -440,6 +472,7 @@
   agribalyse: {code: '11058', agriculture: 0.302, processing: 0.000154, packaging: 0.167, transport: 0.136, retail: 0.0269}
   density: 1.23
   packageGrams: 500
+  categoryTags: ['en:salts', 'en:sea-igneous-white-salt-for-human-consumption-with-added-iodine']
 
 - id: sea-salt
   en: [Sea salt, fine sea salt, coarse salt, rock salt, himalayan salt, pink salt, pickling salt, coarse sea salt]
@@ -450,6 +483,7 @@
   agribalyse: {code: '11083', agriculture: 0.302, processing: 0.000154, packaging: 0.167, transport: 0.136, retail: 0.0269}
   density: 1.23
   packageGrams: 500
+  categoryTags: ['en:rock-salts', 'en:sea-salts']
 
 - id: kosher-salt
   en: [Kosher salt]
@@ -460,6 +494,7 @@
   agribalyse: {code: '11017', agriculture: 0.302, processing: 0.000154, packaging: 0.167, transport: 0.136, retail: 0.0269}
   density: 0.8
   packageGrams: 1000
+  categoryTags: ['en:sea-igneous-white-salt-for-human-consumption-without-enrichment']
 
 - id: flaky-salt
   en: [Flaky salt, flaky sea salt, sea salt flakes, fleur de sel, maldon salt, salt flakes, smoked salt]
@@ -470,6 +505,7 @@
   agribalyse: {code: '11082', agriculture: 0.302, processing: 0.000154, packaging: 0.167, transport: 0.136, retail: 0.0269}
   density: 0.6
   packageGrams: 125
+  categoryTags: ['en:fleurs-de-sel', 'en:pure-sea-salt-without-enrichment']
 
 - id: seasoned-salt
   en: [Seasoned salt, celery salt, garlic salt, onion salt, seasoning salt]
@@ -480,6 +516,7 @@
   agribalyse: {code: '11044', agriculture: 0.302, processing: 0.000154, packaging: 0.167, transport: 0.136, retail: 0.0269}
   density: 1
   packageGrams: 100
+  categoryTags: ['en:celery-salts']
 
 - id: msg
   en: [MSG, monosodium glutamate]
@@ -491,6 +528,7 @@
   proxy: {en: 'Baking soda', fr: 'Bicarbonate de soude'}
   density: 0.85
   packageGrams: 100
+  categoryTags: ['en:monosodium-glutamate']
 
 - id: black-pepper
   en: [Black pepper, pepper, ground black pepper, peppercorn, black peppercorn, ground pepper, cracked pepper, cracked black pepper]
@@ -503,6 +541,7 @@
   packageGrams: 45
   pieceGrams: 0.05
   unitGrams: {jar: 45}
+  categoryTags: ['en:peppers']
 
 - id: white-pepper
   en: [White pepper, white peppercorn]
@@ -514,6 +553,7 @@
   density: 0.49
   packageGrams: 45
   unitGrams: {jar: 45}
+  categoryTags: ['en:ground-white-peppers', 'en:white-peppercorns', 'en:white-peppers']
 
 - id: pink-peppercorn
   en: [Pink peppercorns, green peppercorn, mixed peppercorns]
@@ -527,6 +567,7 @@
   packageGrams: 45
   pieceGrams: 0.05
   unitGrams: {jar: 45}
+  categoryTags: ['en:green-peppercorns']
 
 - id: sichuan-pepper
   en: [Sichuan pepper, sichuan peppercorn, szechuan pepper, szechuan peppercorn]
@@ -539,6 +580,7 @@
   density: 0.35
   packageGrams: 45
   unitGrams: {jar: 45}
+  categoryTags: ['en:sichuan-pepper']
 
 - id: lemon-pepper
   en: [Lemon pepper, lemon pepper seasoning]
@@ -551,6 +593,7 @@
   density: 0.6
   packageGrams: 45
   unitGrams: {jar: 45}
+  categoryTags: ['en:lemon-peppers']
 
 - id: cinnamon
   en: [Cinnamon, ground cinnamon, cinnamon powder]
@@ -562,6 +605,7 @@
   density: 0.53
   packageGrams: 45
   unitGrams: {jar: 45, stick: 3}
+  categoryTags: ['en:cinnamon']
 
 - id: cinnamon-stick
   en: [Cinnamon sticks, cassia bark, cinnamon quill]
@@ -574,6 +618,7 @@
   packageGrams: 25
   pieceGrams: 3
   unitGrams: {jar: 45, stick: 3}
+  categoryTags: ['en:cinnamon-sticks']
 
 - id: cumin
   en: [Cumin, ground cumin, cumin seed, cumin powder, jeera]
@@ -585,6 +630,7 @@
   density: 0.43
   packageGrams: 45
   unitGrams: {jar: 45}
+  categoryTags: ['en:cumin', 'en:cumin-powders']
 
 - id: ground-coriander
   en: [Ground coriander, coriander, coriander seed, coriander powder]
@@ -597,6 +643,7 @@
   density: 0.36
   packageGrams: 45
   unitGrams: {jar: 45}
+  categoryTags: ['en:coriander-seeds']
 
 - id: paprika
   en: [Paprika, sweet paprika, hungarian paprika, hot paprika]
@@ -608,6 +655,7 @@
   density: 0.47
   packageGrams: 45
   unitGrams: {jar: 45}
+  categoryTags: ['en:paprika']
 
 - id: smoked-paprika
   en: [Smoked paprika, pimentón, spanish paprika]
@@ -630,6 +678,7 @@
   density: 0.36
   packageGrams: 45
   unitGrams: {jar: 45}
+  categoryTags: ['en:cayenne-peppers']
 
 - id: chili-powder
   en: [Chili powder, chilli powder, chile powder, ancho chile powder, chipotle powder, kashmiri chili powder, ancho chili powder, chipotle chili powder, red chili powder, tajin]
@@ -643,6 +692,7 @@
   density: 0.55
   packageGrams: 45
   unitGrams: {jar: 45}
+  categoryTags: ['en:chili-powders']
 
 - id: red-pepper-flake
   en: [Red pepper flakes, crushed red pepper, chili flakes, chilli flakes, chile flakes, crushed red pepper flakes, red chili flakes, crushed chillies, aleppo pepper, gochugaru, espelette pepper, pepper flakes]
@@ -656,6 +706,7 @@
   density: 0.36
   packageGrams: 45
   unitGrams: {jar: 45}
+  categoryTags: ['en:chili-flakes']
 
 - id: dried-chile
   en: [Dried chiles, dried chili, dried chilli, ancho chile, guajillo chile, chile de arbol, dried red chili, dried red chilli, pasilla chile, ancho, guajillo]
@@ -680,6 +731,7 @@
   density: 0.61
   packageGrams: 45
   unitGrams: {jar: 45}
+  categoryTags: ['en:turmeric']
 
 - id: ground-ginger
   en: [Ground ginger, ginger powder, dried ginger, powdered ginger]
@@ -691,6 +743,7 @@
   density: 0.36
   packageGrams: 45
   unitGrams: {jar: 45}
+  categoryTags: ['en:ginger-powder']
 
 - id: nutmeg
   en: [Nutmeg, ground nutmeg, whole nutmeg]
@@ -703,6 +756,7 @@
   packageGrams: 45
   pieceGrams: 5
   unitGrams: {jar: 45}
+  categoryTags: ['en:nutmeg']
 
 - id: mace
   en: [Mace, ground mace]
@@ -716,6 +770,7 @@
   packageGrams: 45
   pieceGrams: 0.5
   unitGrams: {jar: 45}
+  categoryTags: ['en:mace']
 
 - id: clove
   en: [Cloves, ground cloves, whole cloves]
@@ -728,6 +783,7 @@
   packageGrams: 45
   pieceGrams: 0.1
   unitGrams: {jar: 45, clove: 0.1}
+  categoryTags: ['en:cloves']
 
 - id: cardamom
   en: [Cardamom, cardamom pod, ground cardamom, green cardamom, cardamom seed, black cardamom]
@@ -740,6 +796,7 @@
   packageGrams: 45
   pieceGrams: 0.2
   unitGrams: {jar: 45}
+  categoryTags: ['en:cardamom']
 
 - id: allspice
   en: [Allspice, allspice berry, ground allspice]
@@ -766,6 +823,7 @@
   packageGrams: 20
   pieceGrams: 1
   unitGrams: {jar: 45}
+  categoryTags: ['en:star-anise']
 
 - id: anise-seed
   en: [Anise seed, aniseed, anise]
@@ -789,6 +847,7 @@
   density: 0.41
   packageGrams: 45
   unitGrams: {jar: 45}
+  categoryTags: ['en:fennel-seeds']
 
 - id: caraway-seed
   en: [Caraway seeds, caraway, ajwain]
@@ -800,6 +859,7 @@
   density: 0.43
   packageGrams: 45
   unitGrams: {jar: 45}
+  categoryTags: ['en:caraway-seeds']
 
 - id: celery-seed
   en: [Celery seeds, dill seed]
@@ -824,6 +884,7 @@
   density: 0.75
   packageGrams: 45
   unitGrams: {jar: 45}
+  categoryTags: ['en:mustard-seeds']
 
 - id: mustard-powder
   en: [Mustard powder, dry mustard, ground mustard, english mustard powder]
@@ -847,6 +908,7 @@
   density: 0.75
   packageGrams: 45
   unitGrams: {jar: 45}
+  categoryTags: ['en:fenugreek-seeds']
 
 - id: nigella-seed
   en: [Nigella seeds, kalonji, black onion seed]
@@ -871,6 +933,7 @@
   packageGrams: 1
   pieceGrams: 0.01
   unitGrams: {jar: 1}
+  categoryTags: ['en:saffron']
 
 - id: sumac
   en: [Sumac, amchur, amchoor, mango powder]
@@ -883,6 +946,7 @@
   density: 0.5
   packageGrams: 45
   unitGrams: {jar: 45}
+  categoryTags: ['en:amchoor', 'en:sumac']
 
 - id: juniper-berry
   en: [Juniper berries, juniper]
@@ -896,6 +960,7 @@
   packageGrams: 45
   pieceGrams: 0.1
   unitGrams: {jar: 45}
+  categoryTags: ['en:juniper-berries']
 
 - id: asafoetida
   en: [Asafoetida, hing, asafetida]
@@ -908,6 +973,7 @@
   density: 0.6
   packageGrams: 45
   unitGrams: {jar: 45}
+  categoryTags: ['en:asafoetida']
 
 - id: annatto
   en: [Annatto, achiote, achiote paste]
@@ -931,6 +997,7 @@
   density: 0.63
   packageGrams: 80
   unitGrams: {jar: 80}
+  categoryTags: ['en:garlic-powders']
 
 - id: onion-powder
   en: [Onion powder, onion granules, dried onion, onion flakes, dried minced onion, granulated onion]
@@ -942,6 +1009,7 @@
   density: 0.49
   packageGrams: 70
   unitGrams: {jar: 70}
+  categoryTags: ['en:dried-onions', 'en:onion-powders']
 
 - id: crispy-fried-onion
   en: [Crispy fried onions, fried onion, crispy onion, french fried onion, fried shallot]
@@ -955,6 +1023,7 @@
   density: 0.25
   packageGrams: 150
   unitGrams: {jar: 45, can: 170}
+  categoryTags: ['en:fried-onions']
 
 - id: curry-powder
   en: [Curry powder, madras curry powder, curry spice]
@@ -966,6 +1035,7 @@
   density: 0.41
   packageGrams: 45
   unitGrams: {jar: 45}
+  categoryTags: ['en:curry-powders']
 
 - id: garam-masala
   en: [Garam masala, masala, tandoori spice, chaat masala, tandoori masala]
@@ -978,6 +1048,7 @@
   density: 0.41
   packageGrams: 45
   unitGrams: {jar: 45}
+  categoryTags: ['en:masalas']
 
 - id: ras-el-hanout
   en: [Ras el hanout, baharat, berbere, shawarma spice, moroccan spice]
@@ -990,6 +1061,7 @@
   density: 0.41
   packageGrams: 45
   unitGrams: {jar: 45}
+  categoryTags: ['en:ras-el-hanout']
 
 - id: five-spice-powder
   en: [Five-spice powder, chinese five spice, five spice, 5 spice, chinese five-spice powder]
@@ -1002,6 +1074,7 @@
   density: 0.41
   packageGrams: 45
   unitGrams: {jar: 45}
+  categoryTags: ['en:five-spice-powders']
 
 - id: pumpkin-pie-spice
   en: [Pumpkin pie spice, mixed spice, pumpkin spice, apple pie spice, gingerbread spice, quatre épices]
@@ -1014,6 +1087,7 @@
   density: 0.34
   packageGrams: 45
   unitGrams: {jar: 45}
+  categoryTags: ['en:mix-of-4-spices']
 
 - id: taco-seasoning
   en: [Taco seasoning, fajita seasoning, taco seasoning mix, chili seasoning, mexican seasoning]
@@ -1052,6 +1126,7 @@
   density: 0.55
   packageGrams: 70
   unitGrams: {jar: 45}
+  categoryTags: ['en:chicken-seasoning', 'en:spice-blends', 'en:spices']
 
 - id: everything-bagel-seasoning
   en: [Everything bagel seasoning, furikake, togarashi, shichimi togarashi]
@@ -1091,6 +1166,7 @@
   packageGrams: 170
   pieceGrams: 11
   unitGrams: {bag: 11}
+  categoryTags: ['en:baking-powder-or-raising-agent']
 
 - id: baking-soda
   en: [Baking soda, bicarbonate of soda, bicarb, sodium bicarbonate, bicarbonate]
@@ -1102,6 +1178,7 @@
   agribalyse: {code: '11507', agriculture: 1.27, processing: 0.000154, packaging: 0.194, transport: 0.124, retail: 0.0176}
   density: 0.93
   packageGrams: 400
+  categoryTags: ['en:bicarbonates-of-soda']
 
 - id: yeast
   en: [Yeast, active dry yeast, instant yeast, dried yeast, dry yeast, fast-action yeast, fast-action dried yeast, fresh yeast, rapid rise yeast, bread machine yeast]
@@ -1115,6 +1192,7 @@
   packageGrams: 21
   pieceGrams: 7
   unitGrams: {bag: 7, cube: 42}
+  categoryTags: ['en:yeast']
 
 - id: nutritional-yeast
   en: [Nutritional yeast, nooch, yeast flakes, brewer’s yeast]
@@ -1126,6 +1204,7 @@
   proxy: {en: 'Baking powder', fr: 'Levure chimique'}
   density: 0.3
   packageGrams: 125
+  categoryTags: ['en:nutritional-yeast']
 
 - id: cream-of-tartar
   en: [Cream of tartar, citric acid]
@@ -1137,6 +1216,7 @@
   proxy: {en: 'Baking powder', fr: 'Levure chimique'}
   density: 0.61
   packageGrams: 100
+  categoryTags: ['en:citric-acids']
 
 - id: gelatin
   en: [Gelatin, gelatine, unflavored gelatin, gelatine leaf, leaf gelatine, gelatin sheet, powdered gelatine]
@@ -1151,6 +1231,7 @@
   packageGrams: 28
   pieceGrams: 2
   unitGrams: {sheet: 2, leaf: 2}
+  categoryTags: ['en:gelatin']
 
 - id: agar-agar
   en: [Agar-agar, agar, agar powder]
@@ -1162,6 +1243,7 @@
   density: 0.6
   packageGrams: 20
   pieceGrams: 2
+  categoryTags: ['en:agar-agar']
 
 - id: pectin
   en: [Pectin, fruit pectin]
@@ -1185,6 +1267,7 @@
   proxy: {en: 'Cornstarch', fr: 'Fécule de maïs'}
   density: 0.6
   packageGrams: 100
+  categoryTags: ['en:xanthan-gum']
 
 - id: lecithin
   en: [Lecithin, soy lecithin]
@@ -1196,6 +1279,7 @@
   agribalyse: {code: '42200', agriculture: 3.45, processing: 0.144, packaging: 1.06, transport: 0.717, retail: 0.0178}
   density: 0.6
   packageGrams: 100
+  categoryTags: ['en:lecithin']
 
 - id: vanilla-extract
   en: [Vanilla extract, vanilla, vanilla essence, vanilla bean paste, vanilla paste, pure vanilla extract]
@@ -1207,6 +1291,7 @@
   density: 0.88
   packageGrams: 60
   unitGrams: {bottle: 60}
+  categoryTags: ['en:vanilla-alcoholic-extract', 'en:vanilla-extract']
 
 - id: vanilla-bean
   en: [Vanilla beans, vanilla pod]
@@ -1220,6 +1305,7 @@
   density: 0.5
   packageGrams: 6
   pieceGrams: 3
+  categoryTags: ['en:vanilla-pods']
 
 - id: almond-extract
   en: [Almond extract, almond essence]
@@ -1258,6 +1344,7 @@
   density: 1
   packageGrams: 100
   unitGrams: {bottle: 100}
+  categoryTags: ['en:orange-blossom-waters', 'en:rose-waters']
 
 - id: food-coloring
   en: [Food coloring, food colouring, food dye, gel food coloring, red food coloring]
@@ -1271,6 +1358,7 @@
   density: 1
   packageGrams: 30
   unitGrams: {bottle: 30}
+  categoryTags: ['en:food-colorings']
 
 - id: spirulina
   en: [Spirulina, chlorella, greens powder]
@@ -1281,6 +1369,7 @@
   agribalyse: {code: '11086', agriculture: 4.53, processing: 1.426, packaging: 4.927, transport: 0.5131, retail: 0.02706}
   density: 0.47
   packageGrams: 100
+  categoryTags: ['en:spirulina-supplements']
 
 - id: chicken-stock
   en: [Chicken stock, chicken broth, stock, broth, turkey stock, turkey broth, chicken bone broth, poultry stock]
@@ -1293,6 +1382,7 @@
   density: 1
   packageGrams: 950
   unitGrams: {can: 410, cube: 500}
+  categoryTags: ['en:liquid-broths', 'en:rehydrated-broth-stock-with-poultry']
 
 - id: beef-stock
   en: [Beef stock, beef broth, bone broth, veal stock, beef consommé, lamb stock, pork stock, meat stock]
@@ -1305,6 +1395,7 @@
   density: 1
   packageGrams: 950
   unitGrams: {can: 410, cube: 500}
+  categoryTags: ['en:rehydrated-broth-stock']
 
 - id: vegetable-stock
   en: [Vegetable stock, vegetable broth, veggie broth, veg stock, veggie stock, mushroom broth]
@@ -1316,6 +1407,7 @@
   density: 1
   packageGrams: 950
   unitGrams: {can: 410, cube: 500}
+  categoryTags: ['en:dehydrated-vegetables-bouillon']
 
 - id: fish-stock
   en: [Fish stock, seafood stock, dashi, clam juice, fish broth, shrimp stock, dashi stock]
@@ -1329,6 +1421,7 @@
   density: 1
   packageGrams: 950
   unitGrams: {can: 410, cube: 500}
+  categoryTags: ['en:dashi']
 
 - id: chicken-bouillon-cube
   en: [Chicken bouillon cubes, chicken bouillon, chicken stock cube, stock cube, bouillon cube, bouillon, chicken base, chicken bouillon powder, chicken stock pot, bouillon powder, stock powder, stock pot]
@@ -1343,6 +1436,7 @@
   packageGrams: 100
   pieceGrams: 10
   unitGrams: {cube: 10, jar: 200}
+  categoryTags: ['en:bouillon-cubes', 'en:bouillon-pots', 'en:bouillon-powders', 'en:dehydrated-broths', 'en:dehydrated-poultry-broth-stock']
 
 - id: beef-bouillon-cube
   en: [Beef bouillon cubes, beef bouillon, beef stock cube, beef base, oxo cube, beef stock pot, demi-glace]
@@ -1371,6 +1465,7 @@
   packageGrams: 100
   pieceGrams: 10
   unitGrams: {cube: 10, jar: 200}
+  categoryTags: ['en:vegetable-bouillon-cubes', 'en:vegetable-bouillon-powders']
 
 - id: gravy-mix
   en: [Gravy mix, gravy granules, brown gravy mix, onion soup mix, au jus mix, bisto, gravy powder]
@@ -1400,6 +1495,7 @@
   packageGrams: 250
   pieceGrams: 10
   unitGrams: {cube: 10, jar: 250}
+  categoryTags: ['en:yeast-extract-spreads']
 
 - id: white-vinegar
   en: [White vinegar, vinegar, distilled vinegar, distilled white vinegar, spirit vinegar]
@@ -1411,6 +1507,7 @@
   density: 1.01
   packageGrams: 1000
   unitGrams: {bottle: 1000}
+  categoryTags: ['en:vinegars']
 
 - id: red-wine-vinegar
   en: [Red wine vinegar, wine vinegar, sherry vinegar, raspberry vinegar]
@@ -1422,6 +1519,7 @@
   density: 1.01
   packageGrams: 500
   unitGrams: {bottle: 500}
+  categoryTags: ['en:wine-vinegars']
 
 - id: white-wine-vinegar
   en: [White wine vinegar, champagne vinegar, tarragon vinegar]
@@ -1433,6 +1531,7 @@
   density: 1.01
   packageGrams: 500
   unitGrams: {bottle: 500}
+  categoryTags: ['en:white-wine-vinegars']
 
 - id: apple-cider-vinegar
   en: [Apple cider vinegar, cider vinegar, acv, apple vinegar]
@@ -1445,6 +1544,7 @@
   density: 1.01
   packageGrams: 500
   unitGrams: {bottle: 500}
+  categoryTags: ['en:cider-vinegars']
 
 - id: balsamic-vinegar
   en: [Balsamic vinegar, balsamic, balsamic glaze, white balsamic vinegar, balsamic reduction]
@@ -1456,6 +1556,7 @@
   density: 1.08
   packageGrams: 500
   unitGrams: {bottle: 500}
+  categoryTags: ['en:balsamic-vinegars']
 
 - id: rice-vinegar
   en: [Rice vinegar, rice wine vinegar, seasoned rice vinegar, black vinegar, sushi vinegar]
@@ -1468,6 +1569,7 @@
   density: 1.01
   packageGrams: 350
   unitGrams: {bottle: 350}
+  categoryTags: ['en:black-vinegars', 'en:rice-vinegars', 'en:rice-wine-vinegars']
 
 - id: malt-vinegar
   en: [Malt vinegar]
@@ -1492,6 +1594,7 @@
   density: 1.01
   packageGrams: 570
   unitGrams: {jar: 350, bottle: 570}
+  categoryTags: ['en:ketchup', 'en:tomato-ketchup']
 
 - id: mustard
   en: [Mustard, yellow mustard, english mustard, spicy brown mustard, american mustard, prepared mustard, brown mustard]
@@ -1503,6 +1606,7 @@
   density: 1.05
   packageGrams: 250
   unitGrams: {jar: 250, bottle: 350}
+  categoryTags: ['en:mustards', 'en:yellow-mustards']
 
 - id: dijon-mustard
   en: [Dijon mustard, dijon, french mustard]
@@ -1514,6 +1618,7 @@
   density: 1.05
   packageGrams: 215
   unitGrams: {jar: 215, bottle: 350}
+  categoryTags: ['en:dijon-mustards', 'en:french-mustards']
 
 - id: whole-grain-mustard
   en: [Whole grain mustard, wholegrain mustard, grainy mustard, stone-ground mustard, coarse mustard]
@@ -1526,6 +1631,7 @@
   density: 1.05
   packageGrams: 210
   unitGrams: {jar: 210, bottle: 350}
+  categoryTags: ['en:old-style-mustards']
 
 - id: barbecue-sauce
   en: [Barbecue sauce, bbq sauce]
@@ -1537,6 +1643,7 @@
   density: 1.21
   packageGrams: 500
   unitGrams: {jar: 350, bottle: 500}
+  categoryTags: ['en:barbecue-sauces']
 
 - id: brown-sauce
   en: [Brown sauce, steak sauce, hp sauce, a1 sauce, tonkatsu sauce]
@@ -1550,6 +1657,7 @@
   density: 1.1
   packageGrams: 350
   unitGrams: {jar: 350, bottle: 350}
+  categoryTags: ['en:brown-sauces']
 
 - id: worcestershire-sauce
   en: [Worcestershire sauce, worcestershire, worcester sauce]
@@ -1563,6 +1671,7 @@
   density: 1.16
   packageGrams: 290
   unitGrams: {jar: 350, bottle: 290}
+  categoryTags: ['en:worcestershire-sauces']
 
 - id: hot-sauce
   en: [Hot sauce, tabasco, tabasco sauce, hot pepper sauce, buffalo sauce, chili sauce, chilli sauce, peri-peri sauce, wing sauce, pepper sauce, piri piri sauce]
@@ -1575,6 +1684,7 @@
   density: 0.95
   packageGrams: 150
   unitGrams: {jar: 350, bottle: 150}
+  categoryTags: ['en:hot-sauces', 'en:peri-peri-sauces']
 
 - id: sriracha
   en: [Sriracha, sriracha sauce, sambal, sambal oelek, chili garlic sauce, chili paste, chilli paste, chile paste]
@@ -1587,6 +1697,7 @@
   density: 1.1
   packageGrams: 350
   unitGrams: {jar: 350, bottle: 350}
+  categoryTags: ['en:sambal', 'en:sriracha-sauces']
 
 - id: harissa
   en: [Harissa, harissa paste, rose harissa]
@@ -1598,6 +1709,7 @@
   density: 1.1
   packageGrams: 140
   unitGrams: {jar: 140, bottle: 350}
+  categoryTags: ['en:harissa-sauces']
 
 - id: chipotles-in-adobo
   en: [Chipotles in adobo, chipotle, chipotle pepper, chipotle paste, adobo sauce, chipotle peppers in adobo sauce, chipotle chile, chipotle in adobo sauce]
@@ -1623,6 +1735,7 @@
   density: 1.1
   packageGrams: 450
   unitGrams: {jar: 450, bottle: 350}
+  categoryTags: ['en:taco-sauces']
 
 - id: cocktail-sauce
   en: [Cocktail sauce, seafood sauce, marie rose sauce]
@@ -1636,6 +1749,7 @@
   density: 1.1
   packageGrams: 250
   unitGrams: {jar: 350, bottle: 350}
+  categoryTags: ['en:cocktail-sauces']
 
 - id: horseradish
   en: [Horseradish, prepared horseradish, horseradish sauce, creamed horseradish]
@@ -1648,6 +1762,7 @@
   density: 1.01
   packageGrams: 150
   unitGrams: {jar: 150, bottle: 350}
+  categoryTags: ['en:fresh-horseradish']
 
 - id: wasabi
   en: [Wasabi, wasabi paste]
@@ -1660,6 +1775,7 @@
   density: 1.1
   packageGrams: 43
   unitGrams: {jar: 350, bottle: 350}
+  categoryTags: ['en:wasabi-pastes']
 
 - id: cranberry-sauce
   en: [Cranberry sauce, cranberry jelly, jellied cranberry sauce]
@@ -1672,6 +1788,7 @@
   density: 1.17
   packageGrams: 350
   unitGrams: {jar: 350, bottle: 350, can: 400}
+  categoryTags: ['en:cranberry-sauces']
 
 - id: chutney
   en: [Chutney, mango chutney, onion chutney, caramelised onion chutney, branston pickle, onion jam, tomato chutney, piccalilli]
@@ -1684,6 +1801,7 @@
   density: 1.2
   packageGrams: 350
   unitGrams: {jar: 350, bottle: 350}
+  categoryTags: ['en:chutneys', 'en:mango-chutneys', 'en:onion-chutneys', 'en:onion-jams', 'en:piccalillis', 'en:tomato-chutneys']
 
 - id: mint-sauce
   en: [Mint sauce, mint jelly]
@@ -1696,6 +1814,7 @@
   density: 1.1
   packageGrams: 180
   unitGrams: {jar: 350, bottle: 350}
+  categoryTags: ['en:mint-sauces']
 
 - id: liquid-smoke
   en: [Liquid smoke, browning sauce, maggi seasoning]
@@ -1720,6 +1839,7 @@
   density: 1.1
   packageGrams: 200
   unitGrams: {jar: 200, bottle: 350}
+  categoryTags: ['en:immature-tamarind-pulp', 'en:tamarind-paste']
 
 - id: pomegranate-molasses
   en: [Pomegranate molasses, pomegranate syrup]
@@ -1744,6 +1864,7 @@
   density: 1.1
   packageGrams: 100
   unitGrams: {jar: 100, bottle: 350}
+  categoryTags: ['en:garlic-pastes']
 
 - id: mayonnaise
   en: [Mayonnaise, mayo, light mayonnaise, kewpie mayo, japanese mayonnaise, miracle whip, salad cream]
@@ -1756,6 +1877,7 @@
   density: 0.93
   packageGrams: 400
   unitGrams: {jar: 400, bottle: 400}
+  categoryTags: ['en:70-fat-mayonnaise', 'en:light-mayonnaises', 'en:mayonnaises', 'en:salad-creams']
   swaps: mayonnaise
 
 - id: vegan-mayonnaise
@@ -1770,6 +1892,7 @@
   density: 0.93
   packageGrams: 400
   unitGrams: {jar: 400, bottle: 400}
+  categoryTags: ['en:egg-free-mayonnaises']
 
 - id: aioli
   en: [Aioli, garlic mayonnaise, garlic mayo, garlic sauce, toum]
@@ -1782,6 +1905,7 @@
   density: 1
   packageGrams: 200
   unitGrams: {jar: 200, bottle: 400}
+  categoryTags: ['en:aiolis']
 
 - id: tartar-sauce
   en: [Tartar sauce, tartare sauce, remoulade]
@@ -1795,6 +1919,7 @@
   density: 1
   packageGrams: 250
   unitGrams: {jar: 250, bottle: 400}
+  categoryTags: ['en:tartare-sauces']
 
 - id: burger-sauce
   en: [Burger sauce, thousand island dressing, thousand island, russian dressing, fry sauce, spicy mayo, chipotle mayo]
@@ -1807,6 +1932,7 @@
   density: 1
   packageGrams: 400
   unitGrams: {jar: 400, bottle: 400}
+  categoryTags: ['en:burger-sauces', 'en:kebab-sauces', 'en:thousand-island-dressings', 'fr:sauces-andalouses']
   swaps: creamy-dressing
 
 - id: ranch-dressing
@@ -1820,6 +1946,7 @@
   density: 1
   packageGrams: 400
   unitGrams: {jar: 400, bottle: 400}
+  categoryTags: ['en:salad-dressings']
   swaps: creamy-dressing
 
 - id: caesar-dressing
@@ -1846,6 +1973,7 @@
   density: 1
   packageGrams: 400
   unitGrams: {jar: 400, bottle: 400}
+  categoryTags: ['en:honey-mustard-dressings', 'en:honey-mustards', 'en:vinaigrettes']
 
 - id: yogurt-dressing
   en: [Yogurt dressing, yogurt sauce, yoghurt dressing]
@@ -1858,6 +1986,7 @@
   density: 1
   packageGrams: 300
   unitGrams: {jar: 400, bottle: 400}
+  categoryTags: ['en:yogurt-sauces']
 
 - id: soy-sauce
   en: [Soy sauce, soya sauce, light soy sauce, dark soy sauce, shoyu, low-sodium soy sauce, kecap manis, sweet soy sauce, ponzu]
@@ -1870,6 +1999,7 @@
   density: 1.08
   packageGrams: 300
   unitGrams: {bottle: 300, jar: 250}
+  categoryTags: ['en:ponzu', 'en:soy-sauces']
 
 - id: tamari
   en: [Tamari, tamari sauce, liquid aminos, gluten-free soy sauce]
@@ -1882,6 +2012,7 @@
   density: 1.22
   packageGrams: 300
   unitGrams: {bottle: 300, jar: 250}
+  categoryTags: ['en:tamaris']
 
 - id: coconut-amino
   en: [Coconut aminos]
@@ -1906,6 +2037,7 @@
   density: 1.22
   packageGrams: 300
   unitGrams: {bottle: 300, jar: 250}
+  categoryTags: ['en:nuoc-mam-sauce']
 
 - id: oyster-sauce
   en: [Oyster sauce]
@@ -1919,6 +2051,7 @@
   density: 1.22
   packageGrams: 300
   unitGrams: {bottle: 300, jar: 250}
+  categoryTags: ['en:oyster-sauces']
 
 - id: hoisin-sauce
   en: [Hoisin sauce, hoisin, char siu sauce]
@@ -1932,6 +2065,7 @@
   density: 1.08
   packageGrams: 300
   unitGrams: {bottle: 300, jar: 250}
+  categoryTags: ['en:hoisin-sauces']
 
 - id: teriyaki-sauce
   en: [Teriyaki sauce, teriyaki, stir-fry sauce, yakitori sauce, marinade, teriyaki marinade, pad thai sauce]
@@ -1945,6 +2079,7 @@
   density: 1.22
   packageGrams: 300
   unitGrams: {bottle: 300, jar: 250}
+  categoryTags: ['en:pad-thai-sauces', 'en:teriyaki-sauces', 'en:yakitori-sauces']
 
 - id: sweet-and-sour-sauce
   en: [Sweet and sour sauce, plum sauce, duck sauce]
@@ -1957,6 +2092,7 @@
   density: 1.15
   packageGrams: 300
   unitGrams: {bottle: 300, jar: 250}
+  categoryTags: ['en:sweet-and-sour-sauces']
 
 - id: sweet-chili-sauce
   en: [Sweet chili sauce, sweet chilli sauce, thai sweet chili sauce]
@@ -1971,6 +2107,7 @@
   density: 1.15
   packageGrams: 300
   unitGrams: {bottle: 300, jar: 250}
+  categoryTags: ['en:sweet-chili-sauces']
 
 - id: miso
   en: [Miso, miso paste, white miso, red miso, white miso paste, doenjang, soybean paste]
@@ -1983,6 +2120,7 @@
   density: 1.16
   packageGrams: 300
   unitGrams: {bottle: 300, jar: 250}
+  categoryTags: ['en:misos']
 
 - id: gochujang
   en: [Gochujang, gochujang paste, korean chili paste, doubanjiang, chili bean paste]
@@ -2021,6 +2159,7 @@
   density: 1.15
   packageGrams: 300
   unitGrams: {bottle: 300, jar: 250}
+  categoryTags: ['en:mirin']
 
 - id: peanut-sauce
   en: [Peanut sauce, satay sauce]
@@ -2034,6 +2173,7 @@
   density: 1.15
   packageGrams: 300
   unitGrams: {bottle: 300, jar: 250}
+  categoryTags: ['en:peanut-sauces', 'en:satay-sauces']
 
 - id: curry-paste
   en: [Curry paste, red curry paste, green curry paste, thai curry paste, thai red curry paste, thai green curry paste, yellow curry paste, tikka paste, massaman curry paste, laksa paste, tandoori paste, tikka masala paste, korma paste]
@@ -2047,6 +2187,7 @@
   density: 1.05
   packageGrams: 160
   unitGrams: {bottle: 300, jar: 160}
+  categoryTags: ['en:curry-pastes', 'en:green-curry-pastes', 'en:red-curry-pastes', 'en:tikka-masala-pastes']
 
 - id: pasta-sauce
   en: [Pasta sauce, marinara sauce, marinara, spaghetti sauce, tomato pasta sauce, tomato basil sauce, arrabbiata sauce, tomato and basil sauce]
@@ -2058,6 +2199,7 @@
   density: 1.05
   packageGrams: 600
   unitGrams: {jar: 600}
+  categoryTags: ['en:arrabbiata-sauces', 'en:pasta-sauces', 'en:provencale-sauces', 'en:tomato-sauces', 'en:tomato-sauces-with-olives', 'en:tomato-sauces-with-onions', 'en:tomato-sauces-with-vegetables']
 
 - id: pizza-sauce
   en: [Pizza sauce]
@@ -2069,6 +2211,7 @@
   density: 1.05
   packageGrams: 400
   unitGrams: {jar: 450, can: 400}
+  categoryTags: ['en:pizza-sauces']
 
 - id: bolognese-sauce
   en: [Bolognese sauce, meat sauce, ragu, ragu sauce]
@@ -2081,6 +2224,7 @@
   density: 1.05
   packageGrams: 450
   unitGrams: {jar: 450}
+  categoryTags: ['en:bolognese-sauces', 'en:meat-based-pasta-sauces']
   swaps: meat-sauce
 
 - id: vegetarian-bolognese-sauce
@@ -2094,6 +2238,7 @@
   density: 1.05
   packageGrams: 450
   unitGrams: {jar: 450}
+  categoryTags: ['en:bolognese-style-vegetarian-sauces']
 
 - id: enchilada-sauce
   en: [Enchilada sauce, mole, mole sauce, red enchilada sauce, green enchilada sauce]
@@ -2119,6 +2264,7 @@
   density: 1.05
   packageGrams: 450
   unitGrams: {jar: 450}
+  categoryTags: ['en:butter-chicken-sauces', 'en:curry-sauces', 'en:korma-sauces', 'en:tandoori-sauces', 'en:tikka-masala-sauce']
 
 - id: pesto
   en: [Pesto, basil pesto, green pesto, pesto sauce, pesto genovese]
@@ -2131,6 +2277,7 @@
   density: 1.05
   packageGrams: 190
   unitGrams: {jar: 190}
+  categoryTags: ['en:green-pestos', 'en:pestos']
   swaps: pesto
 
 - id: red-pesto
@@ -2144,6 +2291,7 @@
   density: 1.05
   packageGrams: 190
   unitGrams: {jar: 190}
+  categoryTags: ['en:red-pestos']
   swaps: pesto
 
 - id: chimichurri
@@ -2169,6 +2317,7 @@
   density: 1.05
   packageGrams: 150
   unitGrams: {jar: 150}
+  categoryTags: ['en:tapenades']
 
 - id: gravy
   en: [Gravy, brown gravy, chicken gravy, turkey gravy, beef gravy]
@@ -2182,6 +2331,7 @@
   density: 1.05
   packageGrams: 340
   unitGrams: {jar: 340, can: 300}
+  categoryTags: ['en:gravy']
 
 - id: alfredo-sauce
   en: [Alfredo sauce, cheese sauce, four cheese sauce, nacho cheese sauce]
@@ -2194,6 +2344,7 @@
   density: 1.05
   packageGrams: 450
   unitGrams: {jar: 450}
+  categoryTags: ['en:alfredo-sauces', 'en:cheese-sauces']
   swaps: cream-sauce
 
 - id: carbonara-sauce
@@ -2207,6 +2358,7 @@
   density: 1.05
   packageGrams: 450
   unitGrams: {jar: 450}
+  categoryTags: ['en:carbonara-sauces']
   swaps: cream-sauce
 
 - id: bechamel-sauce
@@ -2221,6 +2373,7 @@
   density: 1.05
   packageGrams: 450
   unitGrams: {jar: 450}
+  categoryTags: ['en:bechamel-sauces']
 
 - id: hollandaise-sauce
   en: [Hollandaise sauce, hollandaise, beurre blanc]
@@ -2233,6 +2386,7 @@
   density: 1.05
   packageGrams: 200
   unitGrams: {jar: 200}
+  categoryTags: ['en:hollandaise-sauce']
   swaps: butter-sauce
 
 - id: bearnaise-sauce
@@ -2246,6 +2400,7 @@
   density: 1.05
   packageGrams: 200
   unitGrams: {jar: 200}
+  categoryTags: ['en:bearnaise-sauce']
   swaps: butter-sauce
 
 - id: peppercorn-sauce
@@ -2259,6 +2414,7 @@
   density: 1.05
   packageGrams: 200
   unitGrams: {jar: 200}
+  categoryTags: ['en:pepper-sauces']
 
 - id: pickle
   en: [Pickles, dill pickle, gherkin, cornichon, pickled cucumber, bread and butter pickle, pickle chips, pickle spear, sweet pickle, pickle juice]
@@ -2273,6 +2429,7 @@
   packageGrams: 350
   pieceGrams: 35
   unitGrams: {jar: 350, slice: 7}
+  categoryTags: ['en:dill-pickles', 'en:pickled-cucumbers', 'en:pickles']
 
 - id: relish
   en: [Relish, pickle relish, sweet relish, sweet pickle relish, dill relish]
@@ -2285,6 +2442,7 @@
   density: 1.04
   packageGrams: 350
   unitGrams: {jar: 350}
+  categoryTags: ['en:relish']
 
 - id: olive
   en: [Olives, green olive, stuffed olive, castelvetrano olive, manzanilla olive, pimento-stuffed olive]
@@ -2297,6 +2455,7 @@
   packageGrams: 200
   pieceGrams: 4
   unitGrams: {jar: 200, can: 170, handful: 30}
+  categoryTags: ['en:green-olives', 'en:green-olives-stuffed-of-anchovies', 'en:green-stuffed-olives', 'en:olives', 'en:stuffed-olives']
 
 - id: black-olive
   en: [Black olives, kalamata olive, kalamata, niçoise olive]
@@ -2310,6 +2469,7 @@
   packageGrams: 200
   pieceGrams: 4
   unitGrams: {jar: 200, can: 170, handful: 30}
+  categoryTags: ['en:black-olives', 'en:kalamata-olives']
 
 - id: caper
   en: [Capers, caper berry, caperberry]
@@ -2323,6 +2483,7 @@
   packageGrams: 100
   pieceGrams: 0.5
   unitGrams: {jar: 100}
+  categoryTags: ['en:capers']
 
 - id: pickled-onion
   en: [Pickled onions, cocktail onion, pickled red onion, silverskin onion]
@@ -2336,6 +2497,7 @@
   packageGrams: 350
   pieceGrams: 10
   unitGrams: {jar: 350}
+  categoryTags: ['en:pickled-onions']
 
 - id: pickled-pepper
   en: [Pickled peppers, pickled jalapeño, pepperoncini, peppadew, cherry pepper]
@@ -2349,6 +2511,7 @@
   packageGrams: 350
   pieceGrams: 10
   unitGrams: {jar: 350}
+  categoryTags: ['en:pickled-jalapenos', 'en:pickled-peppers']
 
 - id: pickled-beet
   en: [Pickled beets, pickled beetroot]
@@ -2374,6 +2537,7 @@
   density: 0.62
   packageGrams: 350
   unitGrams: {jar: 350}
+  categoryTags: ['en:pickled-vegetables']
 
 - id: pickled-ginger
   en: [Pickled ginger, sushi ginger]

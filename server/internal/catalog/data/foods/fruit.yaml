@@ -9,6 +9,7 @@
   packageGrams: 1000
   pieceGrams: 202
   unitGrams: {bag: 1360}
+  categoryTags: ['en:apples']
 
 - id: green-apple
   en: [Green apples, granny smith, granny smith apple, cooking apple, bramley apple, bramley, tart apple, baking apple]
@@ -20,6 +21,7 @@
   density: 0.53
   packageGrams: 1000
   pieceGrams: 202
+  categoryTags: ['en:granny-smith-apples']
 
 - id: pear
   en: [Pears, bartlett pear, bosc pear, anjou pear, conference pear, asian pear, comice pear]
@@ -31,6 +33,7 @@
   density: 0.68
   packageGrams: 800
   pieceGrams: 198
+  categoryTags: ['en:pears']
 
 - id: quince
   en: [Quinces]
@@ -42,6 +45,7 @@
   density: 0.6
   packageGrams: 1000
   pieceGrams: 250
+  categoryTags: ['en:quinces']
 
 - id: persimmon
   en: [Persimmons, sharon fruit, kaki]
@@ -53,6 +57,7 @@
   density: 0.7
   packageGrams: 400
   pieceGrams: 200
+  categoryTags: ['en:kakis', 'en:persimmon-pulp']
 
 - id: fig
   en: [Figs, fresh fig, black fig]
@@ -64,6 +69,7 @@
   density: 0.65
   packageGrams: 300
   pieceGrams: 51
+  categoryTags: ['en:figs', 'en:fresh-figs']
 
 - id: pomegranate
   en: [Pomegranates]
@@ -75,6 +81,7 @@
   density: 0.73
   packageGrams: 500
   pieceGrams: 504
+  categoryTags: ['en:pomegranates']
 
 - id: pomegranate-seed
   en: [Pomegranate seeds, pomegranate arils]
@@ -85,6 +92,7 @@
   agribalyse: {code: '13018', agriculture: 0.104, processing: 0.0000215, packaging: 0, transport: 0.298, retail: 0.0159}
   density: 0.73
   packageGrams: 150
+  categoryTags: ['en:pomegranate-seeds']
 
 - id: rhubarb
   en: [Rhubarb]
@@ -97,6 +105,7 @@
   packageGrams: 450
   pieceGrams: 65
   unitGrams: {stalk: 65, stick: 65, bunch: 450}
+  categoryTags: ['en:rhubarb']
 
 - id: fruit
   en: [Fruit, fresh fruit, mixed fruit, seasonal fruit]
@@ -109,6 +118,7 @@
   density: 0.53
   packageGrams: 1000
   pieceGrams: 180
+  categoryTags: ['en:fresh-fruits', 'en:fruits']
 
 - id: grape
   en: [Grapes, red grape, green grape, seedless grape, black grape, white grape, concord grape]
@@ -121,6 +131,7 @@
   packageGrams: 500
   pieceGrams: 5
   unitGrams: {bunch: 500, bag: 900, handful: 80}
+  categoryTags: ['en:grapes']
 
 - id: peach
   en: [Peaches, white peach, yellow peach, flat peach, donut peach]
@@ -132,6 +143,7 @@
   density: 0.65
   packageGrams: 600
   pieceGrams: 156
+  categoryTags: ['en:peaches']
 
 - id: nectarine
   en: [Nectarines]
@@ -143,6 +155,7 @@
   density: 0.6
   packageGrams: 600
   pieceGrams: 156
+  categoryTags: ['en:nectarines']
 
 - id: apricot
   en: [Apricots]
@@ -154,6 +167,7 @@
   density: 0.66
   packageGrams: 500
   pieceGrams: 38
+  categoryTags: ['en:apricots']
 
 - id: plum
   en: [Plums, damson, pluot, red plum, black plum]
@@ -165,6 +179,7 @@
   density: 0.7
   packageGrams: 500
   pieceGrams: 70
+  categoryTags: ['en:plums']
 
 - id: greengage
   en: [Greengages]
@@ -176,6 +191,7 @@
   density: 0.7
   packageGrams: 500
   pieceGrams: 30
+  categoryTags: ['en:greengage-plums']
 
 - id: cherry
   en: [Cherries, sweet cherry, bing cherry, dark cherry, black cherry]
@@ -187,6 +203,7 @@
   density: 0.65
   packageGrams: 450
   pieceGrams: 9
+  categoryTags: ['en:cherries', 'en:pitted-cherries']
 
 - id: sour-cherry
   en: [Sour cherries, tart cherry, morello cherry]
@@ -198,6 +215,7 @@
   density: 0.66
   packageGrams: 450
   pieceGrams: 5
+  categoryTags: ['en:morello-cherries']
 
 - id: orange
   en: [Oranges, navel orange, blood orange, valencia orange, seville orange, cara cara orange]
@@ -210,6 +228,7 @@
   packageGrams: 1000
   pieceGrams: 180
   unitGrams: {slice: 20, bag: 1800}
+  categoryTags: ['en:oranges']
 
 - id: clementine
   en: [Clementines, easy peeler, cuties]
@@ -222,6 +241,7 @@
   packageGrams: 1000
   pieceGrams: 96
   unitGrams: {bag: 1000}
+  categoryTags: ['en:clementines']
 
 - id: mandarin
   en: [Mandarins, mandarin orange, tangerine, satsuma]
@@ -234,6 +254,7 @@
   packageGrams: 1000
   pieceGrams: 119
   unitGrams: {can: 310}
+  categoryTags: ['en:mandarins']
 
 - id: lemon
   en: [Lemons, meyer lemon, lemon wedge, unwaxed lemon]
@@ -246,6 +267,7 @@
   packageGrams: 400
   pieceGrams: 110
   unitGrams: {slice: 10}
+  categoryTags: ['en:lemons']
 
 - id: lime
   en: [Limes, key lime, lime wedge]
@@ -258,6 +280,7 @@
   packageGrams: 250
   pieceGrams: 80
   unitGrams: {slice: 8}
+  categoryTags: ['en:limes']
 
 - id: grapefruit
   en: [Grapefruit, pink grapefruit, ruby red grapefruit]
@@ -269,6 +292,7 @@
   density: 0.97
   packageGrams: 1000
   pieceGrams: 500
+  categoryTags: ['en:grapefruits']
 
 - id: pomelo
   en: [Pomelo, pummelo]
@@ -280,6 +304,7 @@
   density: 0.8
   packageGrams: 1000
   pieceGrams: 1000
+  categoryTags: ['en:pomelos']
 
 - id: kumquat
   en: [Kumquats]
@@ -291,6 +316,7 @@
   density: 0.65
   packageGrams: 250
   pieceGrams: 20
+  categoryTags: ['en:kumquats']
 
 - id: lemon-zest
   en: [Lemon zest, lemon peel, lemon rind, lemon twist, citrus zest]
@@ -302,6 +328,7 @@
   density: 0.41
   packageGrams: 6
   pieceGrams: 6
+  categoryTags: ['en:lemon-zest']
 
 - id: lime-zest
   en: [Lime zest, lime peel, lime rind]
@@ -338,6 +365,7 @@
   packageGrams: 250
   pieceGrams: 48
   unitGrams: {bottle: 250}
+  categoryTags: ['en:lemon-juice']
 
 - id: lime-juice
   en: [Lime juice, key lime juice]
@@ -351,6 +379,7 @@
   packageGrams: 125
   pieceGrams: 30
   unitGrams: {bottle: 125}
+  categoryTags: ['en:lime-juices']
 
 - id: strawberry
   en: [Strawberries]
@@ -363,6 +392,7 @@
   packageGrams: 450
   pieceGrams: 13
   unitGrams: {handful: 60}
+  categoryTags: ['en:strawberries']
 
 - id: blueberry
   en: [Blueberries, wild blueberry, bilberry, huckleberry]
@@ -375,6 +405,7 @@
   packageGrams: 250
   pieceGrams: 1.4
   unitGrams: {handful: 60}
+  categoryTags: ['en:bilberries', 'en:blueberries']
 
 - id: raspberry
   en: [Raspberries]
@@ -387,6 +418,7 @@
   packageGrams: 170
   pieceGrams: 2
   unitGrams: {handful: 60}
+  categoryTags: ['en:raspberries']
 
 - id: blackberry
   en: [Blackberries, boysenberry, bramble, mulberry]
@@ -399,6 +431,7 @@
   packageGrams: 170
   pieceGrams: 5
   unitGrams: {handful: 60}
+  categoryTags: ['en:blackberries']
 
 - id: cranberry
   en: [Cranberries, lingonberry]
@@ -410,6 +443,7 @@
   density: 0.47
   packageGrams: 340
   unitGrams: {handful: 60, bag: 340}
+  categoryTags: ['en:cranberries', 'en:lingonberries']
 
 - id: redcurrant
   en: [Redcurrants, red currant]
@@ -421,6 +455,7 @@
   density: 0.47
   packageGrams: 125
   unitGrams: {handful: 60}
+  categoryTags: ['en:redcurrants']
 
 - id: blackcurrant
   en: [Blackcurrants, black currant]
@@ -432,6 +467,7 @@
   density: 0.47
   packageGrams: 125
   unitGrams: {handful: 60}
+  categoryTags: ['en:blackcurrants']
 
 - id: gooseberry
   en: [Gooseberries]
@@ -443,6 +479,7 @@
   density: 0.63
   packageGrams: 250
   unitGrams: {handful: 60}
+  categoryTags: ['en:gooseberries']
 
 - id: elderberry
   en: [Elderberries]
@@ -454,6 +491,7 @@
   density: 0.61
   packageGrams: 250
   unitGrams: {handful: 60}
+  categoryTags: ['en:elderberries']
 
 - id: mixed-berry
   en: [Mixed berries, berries, summer fruits, red berries, summer berries, forest fruits]
@@ -465,6 +503,7 @@
   density: 0.63
   packageGrams: 300
   unitGrams: {handful: 60}
+  categoryTags: ['en:berries']
 
 - id: frozen-berry
   en: [Frozen berries, frozen mixed berries, frozen fruit, frozen raspberries, smoothie mix, acai, acai puree]
@@ -476,6 +515,7 @@
   density: 0.66
   packageGrams: 500
   unitGrams: {handful: 60, bag: 500}
+  categoryTags: ['en:frozen-blackberries', 'en:frozen-fruits', 'en:frozen-raspberries']
 
 - id: frozen-blueberry
   en: [Frozen blueberries]
@@ -487,6 +527,7 @@
   density: 0.66
   packageGrams: 500
   unitGrams: {handful: 60, bag: 500}
+  categoryTags: ['en:frozen-blueberries']
 
 - id: frozen-strawberry
   en: [Frozen strawberries]
@@ -499,6 +540,7 @@
   density: 0.93
   packageGrams: 500
   unitGrams: {handful: 60, bag: 500}
+  categoryTags: ['en:frozen-strawberries']
 
 - id: banana
   en: [Bananas]
@@ -511,6 +553,7 @@
   packageGrams: 900
   pieceGrams: 184
   unitGrams: {bunch: 1000}
+  categoryTags: ['en:banana-pulp', 'en:bananas']
 
 - id: plantain
   en: [Plantains, green plantain, green banana]
@@ -522,6 +565,7 @@
   density: 0.63
   packageGrams: 550
   pieceGrams: 275
+  categoryTags: ['en:plantain-bananas']
 
 - id: avocado
   en: [Avocados, hass avocado, avo]
@@ -533,6 +577,7 @@
   density: 0.63
   packageGrams: 400
   pieceGrams: 200
+  categoryTags: ['en:avocados']
 
 - id: mango
   en: [Mangoes, ataulfo mango, green mango]
@@ -544,6 +589,7 @@
   density: 0.7
   packageGrams: 400
   pieceGrams: 400
+  categoryTags: ['en:mangoes']
 
 - id: pineapple
   en: [Pineapple, pineapple chunks]
@@ -556,6 +602,7 @@
   packageGrams: 1600
   pieceGrams: 1600
   unitGrams: {slice: 84, can: 560}
+  categoryTags: ['en:pineapples']
 
 - id: kiwi
   en: [Kiwis, kiwi fruit, kiwifruit, golden kiwi]
@@ -567,6 +614,7 @@
   density: 0.76
   packageGrams: 500
   pieceGrams: 90
+  categoryTags: ['en:kiwifruits']
 
 - id: papaya
   en: [Papayas, pawpaw, green papaya]
@@ -578,6 +626,7 @@
   density: 0.61
   packageGrams: 600
   pieceGrams: 600
+  categoryTags: ['en:papaya-pulp', 'en:papayas']
 
 - id: passion-fruit
   en: [Passion fruit, passionfruit, maracuja]
@@ -589,6 +638,7 @@
   density: 1
   packageGrams: 140
   pieceGrams: 35
+  categoryTags: ['en:passion-fruit-pulp-and-pips', 'en:passion-fruits']
 
 - id: lychee
   en: [Lychees, litchi, rambutan, longan]
@@ -600,6 +650,7 @@
   density: 0.8
   packageGrams: 400
   pieceGrams: 16
+  categoryTags: ['en:lychee-pulp', 'en:lychees']
 
 - id: guava
   en: [Guavas]
@@ -611,6 +662,7 @@
   density: 0.7
   packageGrams: 400
   pieceGrams: 70
+  categoryTags: ['en:guava-pulp', 'en:guavas']
 
 - id: star-fruit
   en: [Star fruit, starfruit, carambola]
@@ -634,6 +686,7 @@
   density: 0.75
   packageGrams: 400
   pieceGrams: 400
+  categoryTags: ['en:pitayas']
 
 - id: prickly-pear
   en: [Prickly pears, cactus pear]
@@ -645,6 +698,7 @@
   density: 0.63
   packageGrams: 400
   pieceGrams: 140
+  categoryTags: ['en:prickly-pears']
 
 - id: jackfruit
   en: [Jackfruit, young jackfruit, green jackfruit]
@@ -657,6 +711,7 @@
   density: 0.7
   packageGrams: 400
   unitGrams: {can: 400}
+  categoryTags: ['en:jackfruit']
 
 - id: breadfruit
   en: [Breadfruit]
@@ -668,6 +723,7 @@
   density: 0.93
   packageGrams: 1200
   pieceGrams: 1200
+  categoryTags: ['en:breadfruit']
 
 - id: physalis
   en: [Physalis, cape gooseberry, ground cherry, goldenberry]
@@ -690,6 +746,7 @@
   agribalyse: {code: '13134', agriculture: 0.3096, processing: 0.104, packaging: 0.5256, transport: 0.2872, retail: 0.01496}
   density: 0.75
   packageGrams: 400
+  categoryTags: ['en:fruit-salads']
 
 - id: cantaloupe
   en: [Cantaloupe, melon, muskmelon, cantaloupe melon, rockmelon, charentais melon]
@@ -703,6 +760,7 @@
   packageGrams: 1200
   pieceGrams: 1082
   unitGrams: {slice: 135}
+  categoryTags: ['en:melons']
 
 - id: honeydew-melon
   en: [Honeydew melon, honeydew, galia melon]
@@ -715,6 +773,7 @@
   packageGrams: 2000
   pieceGrams: 2000
   unitGrams: {slice: 250}
+  categoryTags: ['en:galia-melons', 'en:honeydew-melon-pulp', 'en:honeydew-melons']
 
 - id: watermelon
   en: [Watermelon, seedless watermelon, mini watermelon]
@@ -727,6 +786,7 @@
   packageGrams: 4000
   pieceGrams: 4000
   unitGrams: {slice: 550}
+  categoryTags: ['en:watermelon-pulp', 'en:watermelons']
 
 - id: raisin
   en: [Raisins, sultana, golden raisin, currants, dried currant, zante currant]
@@ -738,6 +798,7 @@
   density: 0.7
   packageGrams: 375
   unitGrams: {handful: 40, bag: 250}
+  categoryTags: ['en:raisins']
 
 - id: date
   en: [Dates, medjool date, deglet noor date, date paste]
@@ -750,6 +811,7 @@
   packageGrams: 250
   pieceGrams: 15
   unitGrams: {handful: 40, bag: 250}
+  categoryTags: ['en:date-pastes', 'en:dates', 'en:deglet-noor-dates', 'en:dried-dates', 'en:medjool-dates']
   swaps: dried-fruit
 
 - id: dried-apricot
@@ -763,6 +825,7 @@
   packageGrams: 250
   pieceGrams: 7
   unitGrams: {handful: 40, bag: 250}
+  categoryTags: ['en:dried-apricots', 'en:pitted-dried-apricots']
   swaps: dried-fruit
 
 - id: prune
@@ -776,6 +839,7 @@
   packageGrams: 250
   pieceGrams: 9.5
   unitGrams: {handful: 40, bag: 250}
+  categoryTags: ['en:dried-prunes']
   swaps: dried-fruit
 
 - id: dried-fig
@@ -789,6 +853,7 @@
   packageGrams: 250
   pieceGrams: 15
   unitGrams: {handful: 40, bag: 250}
+  categoryTags: ['en:dried-figs']
 
 - id: dried-cranberry
   en: [Dried cranberries, craisins]
@@ -801,6 +866,7 @@
   density: 0.68
   packageGrams: 170
   unitGrams: {handful: 40, bag: 250}
+  categoryTags: ['en:dried-cranberries']
 
 - id: dried-cherry
   en: [Dried cherries, dried blueberries, goji berries, dried berries, barberries, freeze-dried strawberries]
@@ -813,6 +879,7 @@
   density: 0.68
   packageGrams: 150
   unitGrams: {handful: 40, bag: 250}
+  categoryTags: ['en:dried-cherries']
   swaps: dried-fruit
 
 - id: dried-mango
@@ -826,6 +893,7 @@
   density: 0.55
   packageGrams: 125
   unitGrams: {handful: 40, bag: 250}
+  categoryTags: ['en:dried-mangoes', 'en:dried-papayas', 'en:dried-peaches', 'en:dried-pineapple']
   swaps: dried-fruit
 
 - id: dried-apple
@@ -838,6 +906,7 @@
   density: 0.36
   packageGrams: 100
   unitGrams: {handful: 40, bag: 250}
+  categoryTags: ['en:dried-apples']
 
 - id: banana-chip
   en: [Banana chips, dried banana]
@@ -849,6 +918,7 @@
   density: 0.35
   packageGrams: 150
   unitGrams: {handful: 40, bag: 250}
+  categoryTags: ['en:dried-bananas']
 
 - id: dried-fruit
   en: [Dried fruit, mixed dried fruit]
@@ -861,6 +931,7 @@
   density: 0.7
   packageGrams: 250
   unitGrams: {handful: 40, bag: 250}
+  categoryTags: ['en:dried-fruits', 'en:mixed-dried-fruits']
 
 - id: candied-fruit
   en: [Candied fruit, candied peel, mixed peel, glacé cherries, candied cherries, maraschino cherries, candied orange peel, candied ginger, crystallized ginger, crystallised ginger, stem ginger, cocktail cherries]
@@ -874,6 +945,7 @@
   packageGrams: 200
   pieceGrams: 5
   unitGrams: {handful: 40, bag: 250}
+  categoryTags: ['en:candied-fruits', 'en:crystallized-ginger']
 
 - id: applesauce
   en: [Applesauce, apple sauce, apple puree, apple butter]
@@ -886,6 +958,7 @@
   density: 1.03
   packageGrams: 680
   unitGrams: {can: 410, jar: 680}
+  categoryTags: ['en:apple-compotes', 'en:applesauces']
 
 - id: fruit-compote
   en: [Fruit compote, compote, fruit puree, fruit pouch, fruit cup, mango puree, mango pulp]
@@ -898,6 +971,7 @@
   packageGrams: 410
   pieceGrams: 100
   unitGrams: {can: 410}
+  categoryTags: ['en:compotes', 'en:fruits-compote-with-reduced-sugar', 'en:fruits-desserts', 'en:fruits-puree-without-sugar-added', 'en:refrigerated-fruits-compote-with-reduced-sugar']
 
 - id: canned-peach
   en: [Canned peaches, peaches in syrup, peach halves]
@@ -910,6 +984,7 @@
   density: 1.06
   packageGrams: 410
   unitGrams: {can: 410}
+  categoryTags: ['en:canned-peaches']
 
 - id: canned-pineapple
   en: [Canned pineapple, crushed pineapple, pineapple rings, pineapple tidbits]
@@ -922,6 +997,7 @@
   density: 1.05
   packageGrams: 560
   unitGrams: {can: 560, slice: 47}
+  categoryTags: ['en:canned-pineapples', 'en:canned-pineapples-in-syrup']
 
 - id: canned-pear
   en: [Canned pears, pears in syrup]
@@ -934,6 +1010,7 @@
   density: 1.06
   packageGrams: 410
   unitGrams: {can: 410}
+  categoryTags: ['en:pears-in-syrup']
 
 - id: canned-apricot
   en: [Canned apricots]
@@ -946,6 +1023,7 @@
   density: 1.07
   packageGrams: 410
   unitGrams: {can: 410}
+  categoryTags: ['en:canned-apricots-in-light-syrup-not-drained', 'en:canned-apricots-in-syrup', 'en:canned-drained-apricot-in-syrup', 'en:canned-drained-apricots-in-light-syrup']
 
 - id: fruit-cocktail
   en: [Fruit cocktail, canned fruit, canned mandarins]
@@ -958,6 +1036,7 @@
   density: 1.02
   packageGrams: 410
   unitGrams: {can: 410}
+  categoryTags: ['en:canned-drained-fruit-cocktail-in-light-syrup', 'en:canned-drained-fruit-cocktail-in-syrup', 'en:canned-fruit-cocktail-in-light-syrup', 'en:canned-fruit-cocktail-in-syrup-not-drained', 'en:canned-fruits']
 
 - id: pie-filling
   en: [Pie filling, cherry pie filling, apple pie filling, blueberry pie filling]

@@ -9,6 +9,7 @@
   density: 0.78
   packageGrams: 1000
   unitGrams: {bag: 1000}
+  categoryTags: ['en:long-grain-rices', 'en:parboiled-rices', 'en:parboiled-white-rices', 'en:rices', 'en:white-rices']
   swaps: rice
 
 - id: basmati-rice
@@ -21,6 +22,7 @@
   density: 0.78
   packageGrams: 1000
   unitGrams: {bag: 1000}
+  categoryTags: ['en:basmati-rices']
   swaps: rice
 
 - id: jasmine-rice
@@ -33,6 +35,7 @@
   density: 0.78
   packageGrams: 1000
   unitGrams: {bag: 1000}
+  categoryTags: ['en:jasmine-rice']
   swaps: rice
 
 - id: brown-rice
@@ -45,6 +48,7 @@
   density: 0.78
   packageGrams: 1000
   unitGrams: {bag: 1000}
+  categoryTags: ['en:brown-basmati-rices', 'en:brown-rices', 'en:mixed-rices', 'en:semi-milled-rices']
   swaps: rice
 
 - id: risotto-rice
@@ -57,6 +61,7 @@
   density: 0.84
   packageGrams: 500
   unitGrams: {bag: 1000}
+  categoryTags: ['en:arborio-rices', 'en:bomba-rices', 'en:carnaroli-rices']
   swaps: risotto-rice
 
 - id: short-grain-rice
@@ -69,6 +74,7 @@
   density: 0.84
   packageGrams: 500
   unitGrams: {bag: 1000}
+  categoryTags: ['en:calrose-rices', 'en:glutinous-rices', 'en:short-grain-rices', 'en:sushi-rice']
   swaps: risotto-rice
 
 - id: wild-rice
@@ -81,6 +87,7 @@
   density: 0.68
   packageGrams: 450
   unitGrams: {bag: 1000}
+  categoryTags: ['en:wild-rice']
   swaps: rice
 
 - id: red-rice
@@ -93,6 +100,7 @@
   density: 0.78
   packageGrams: 500
   unitGrams: {bag: 1000}
+  categoryTags: ['en:black-rices', 'en:camargue-rices', 'en:red-rices']
   swaps: rice
 
 - id: cooked-rice
@@ -105,6 +113,7 @@
   density: 0.67
   packageGrams: 250
   unitGrams: {bag: 250}
+  categoryTags: ['en:cooked-brown-rices', 'en:precooked-rices']
 
 - id: bulgur
   en: [Bulgur, bulgur wheat, bulgar, bulgar wheat, cracked wheat, bulghur]
@@ -117,6 +126,7 @@
   agribalyse: {code: '9690', agriculture: 0.748, processing: 0, packaging: 0.0381, transport: 0.146, retail: 0.0178}
   density: 0.59
   packageGrams: 500
+  categoryTags: ['en:bulgur']
 
 - id: couscous
   en: [Couscous, whole wheat couscous]
@@ -128,6 +138,7 @@
   agribalyse: {code: '9681', agriculture: 0.684, processing: 0.604, packaging: 0.051, transport: 0.126, retail: 0.0176}
   density: 0.73
   packageGrams: 500
+  categoryTags: ['en:durum-wheat-semolinas-for-couscous']
 
 - id: pearl-couscous
   en: [Pearl couscous, israeli couscous, giant couscous, fregola]
@@ -151,6 +162,7 @@
   agribalyse: {code: '9321', agriculture: 0.399, processing: 0.000154, packaging: 0.0381, transport: 0.13, retail: 0.0176}
   density: 0.84
   packageGrams: 500
+  categoryTags: ['en:pearled-barley', 'en:whole-barley']
 
 - id: farro
   en: [Farro, spelt, emmer, einkorn, spelt berries]
@@ -162,6 +174,7 @@
   agribalyse: {code: '9001', agriculture: 0.748, processing: 0, packaging: 0.0381, transport: 0.146, retail: 0.0178}
   density: 0.73
   packageGrams: 500
+  categoryTags: ['en:spelts']
 
 - id: wheat-berry
   en: [Wheat berries, wheat, whole wheat grain, kamut]
@@ -173,6 +186,7 @@
   agribalyse: {code: '9080', agriculture: 0.748, processing: 0, packaging: 0.308, transport: 0.16, retail: 0.0178}
   density: 0.81
   packageGrams: 500
+  categoryTags: ['en:pre-cooked-durum-wheat-in-a-microwaveable-bag', 'en:pre-cooked-whole-wheat', 'en:wheats', 'en:whole-durum-wheat']
 
 - id: freekeh
   en: [Freekeh]
@@ -184,6 +198,7 @@
   agribalyse: {code: '51510', agriculture: 0.684, processing: 0.604, packaging: 0.0381, transport: 0.126, retail: 0.0176}
   density: 0.59
   packageGrams: 500
+  categoryTags: ['en:freekeh', 'en:frik']
 
 - id: semolina
   en: [Semolina, semolina flour, cream of wheat, farina, durum flour]
@@ -195,6 +210,7 @@
   agribalyse: {code: '9610', agriculture: 0.684, processing: 0.604, packaging: 0.308, transport: 0.14, retail: 0.0176}
   density: 0.71
   packageGrams: 500
+  categoryTags: ['en:cereal-semolinas', 'en:durum-wheat-semolinas']
 
 - id: wheat-bran
   en: [Wheat bran, bran, wheat germ]
@@ -206,6 +222,7 @@
   agribalyse: {code: '9621', agriculture: 0.192, processing: 0.0158, packaging: 0.0204, transport: 0.126, retail: 0.0178}
   density: 0.24
   packageGrams: 250
+  categoryTags: ['en:wheat-brans', 'en:wheat-germ']
 
 - id: mixed-grain
   en: [Mixed grains, grain mix, grains]
@@ -217,6 +234,7 @@
   agribalyse: {code: '9612', agriculture: 0.229, processing: 0.181, packaging: 0.0414, transport: 0.147, retail: 0.0269}
   density: 0.59
   packageGrams: 500
+  categoryTags: ['en:mix-of-cereals-and-legumes']
 
 - id: quinoa
   en: [Quinoa, red quinoa, white quinoa, tricolor quinoa]
@@ -227,6 +245,7 @@
   agribalyse: {code: '9340_1', agriculture: 5.4, processing: 0.000154, packaging: 0.0381, transport: 0.394, retail: 0.0176}
   density: 0.72
   packageGrams: 500
+  categoryTags: ['en:quinoa']
   swaps: quinoa
 
 - id: cooked-quinoa
@@ -238,6 +257,8 @@
   agribalyse: {code: '9341_1', agriculture: 2.39, processing: 0.000479, packaging: 0.0168, transport: 0.175, retail: 0.00778}
   density: 0.78
   packageGrams: 250
+  categoryTags: ['en:unsalted-boiled-quinoa']
+  swaps: cooked-quinoa
 
 - id: millet
   en: [Millet, teff, fonio]
@@ -248,6 +269,7 @@
   agribalyse: {code: '9330', agriculture: 0.472, processing: 0.000154, packaging: 0.0381, transport: 0.146, retail: 0.0176}
   density: 0.84
   packageGrams: 500
+  categoryTags: ['en:fonio', 'en:millet', 'en:teff']
 
 - id: buckwheat
   en: [Buckwheat, buckwheat groats, kasha]
@@ -258,6 +280,7 @@
   agribalyse: {code: '9380', agriculture: 0.748, processing: 0.000154, packaging: 0.0381, transport: 0.146, retail: 0.0176}
   density: 0.72
   packageGrams: 500
+  categoryTags: ['en:buckwheat']
 
 - id: amaranth
   en: [Amaranth]
@@ -268,6 +291,7 @@
   agribalyse: {code: '9345', agriculture: 0.748, processing: 0.000154, packaging: 0.0381, transport: 0.146, retail: 0.0176}
   density: 0.82
   packageGrams: 500
+  categoryTags: ['en:amaranth']
 
 - id: sorghum
   en: [Sorghum]
@@ -278,6 +302,7 @@
   agribalyse: {code: '9360', agriculture: 0.225, processing: 0, packaging: 0.0381, transport: 0.146, retail: 0.0178}
   density: 0.81
   packageGrams: 500
+  categoryTags: ['en:sorghum']
 
 - id: polenta
   en: [Polenta, cornmeal, corn meal, grits, corn grits, yellow cornmeal, maize meal]
@@ -288,6 +313,7 @@
   agribalyse: {code: '9614', agriculture: 0.684, processing: 0.604, packaging: 0.0381, transport: 0.126, retail: 0.0176}
   density: 0.66
   packageGrams: 500
+  categoryTags: ['en:cornmeal', 'en:dried-pre-cooked-polenta-semolina']
 
 - id: tapioca
   en: [Tapioca, tapioca pearls, sago, boba]
@@ -298,6 +324,7 @@
   agribalyse: {code: '4000', agriculture: 0.158, processing: 0, packaging: 0.0253, transport: 0.455, retail: 0.0216}
   density: 0.64
   packageGrams: 250
+  categoryTags: ['en:tapioca']
 
 - id: oats
   en: [Oats, rolled oats, oatmeal, porridge oats, old-fashioned oats, quick oats, porridge, oat flakes, jumbo oats, quick-cooking oats]
@@ -310,6 +337,7 @@
   agribalyse: {code: '9311', agriculture: 0.895, processing: 0.0086, packaging: 0.0186, transport: 0.266, retail: 0.0284}
   density: 0.34
   packageGrams: 750
+  categoryTags: ['en:porridge', 'en:rolled-flakes', 'en:rolled-oats']
 
 - id: steel-cut-oats
   en: [Steel-cut oats, irish oats, pinhead oatmeal, oat groats]
@@ -321,6 +349,7 @@
   agribalyse: {code: '9310', agriculture: 0.751, processing: 0.000154, packaging: 0.0381, transport: 0.146, retail: 0.0176}
   density: 0.66
   packageGrams: 750
+  categoryTags: ['en:oat-groats']
 
 - id: instant-oatmeal
   en: [Instant oatmeal, instant oats, instant porridge]
@@ -334,6 +363,7 @@
   density: 0.34
   packageGrams: 350
   pieceGrams: 40
+  categoryTags: ['en:pre-cooked-oat-flakes']
 
 - id: oat-bran
   en: [Oat bran]
@@ -345,6 +375,7 @@
   agribalyse: {code: '9640', agriculture: 0.373, processing: 0.00362, packaging: 0.0186, transport: 0.177, retail: 0.0176}
   density: 0.4
   packageGrams: 500
+  categoryTags: ['en:oat-brans']
 
 - id: breakfast-cereal
   en: [Breakfast cereal, cereal, cheerios, cereal hoops, multigrain cereal, special k, chex, honey nut cereal]
@@ -356,6 +387,7 @@
   agribalyse: {code: '32135', agriculture: 2.12, processing: 0.33, packaging: 0.629, transport: 0.287, retail: 0.0269}
   density: 0.12
   packageGrams: 450
+  categoryTags: ['en:breakfast-cereals', 'en:breakfast-cereals-diet-with-dried-fruits-fortified-with-vitamins-and-chemical-elements', 'en:breakfast-cereals-filled-with-something-other-than-chocolate-fortified-with-vitamins-and-chemical-elements', 'en:breakfast-cereals-puffed-corn-with-honey-fortified-with-vitamins-and-chemical-elements', 'en:breakfast-cereals-puffed-corn-with-honey-not-fortified-with-vitamins-and-chemical-elements', 'en:cereal-flakes-with-nuts', 'en:diet-breakfast-cereals-plain-fortified-with-vitamins-and-chemical-elements', 'en:diet-breakfast-cereals-with-fruits-fortified-with-vitamins-and-chemical-elements', 'en:diet-breakfast-cereals-with-fruits-not-fortified', 'en:diet-breakfast-cereals-with-honey-fortified-with-vitamins-and-chemical-elements', 'en:plain-diet-breakfast-cereals-not-fortified', 'en:popped-wheat-grain-with-honey-fortified-with-vitamins-and-chemical-elements', 'en:puffed-wheat-with-caramel']
   swaps: cereal
 
 - id: corn-flake
@@ -368,6 +400,7 @@
   agribalyse: {code: '32005', agriculture: 2.12, processing: 0.33, packaging: 0.629, transport: 0.287, retail: 0.0269}
   density: 0.12
   packageGrams: 450
+  categoryTags: ['en:corn-flakes', 'en:plain-corn-flakes-fortified-with-vitamins-and-chemical-elements', 'en:plain-corn-flakes-not-fortified-with-vitamins-and-chemical-elements', 'en:sugar-iced-corn-flakes-fortified-with-vitamins-and-chemical-elements', 'en:sugar-iced-corn-flakes-not-fortified-with-vitamins-and-chemical-elements']
   swaps: cereal
 
 - id: bran-flake
@@ -380,6 +413,7 @@
   agribalyse: {code: '32002', agriculture: 2.12, processing: 0.33, packaging: 0.629, transport: 0.287, retail: 0.0269}
   density: 0.17
   packageGrams: 450
+  categoryTags: ['en:breakfast-cereals-rich-in-fibre-with-fruits-fortified-with-vitamins-and-chemical-elements', 'en:breakfast-cereals-rich-in-fibre-without-fruits-fortified-with-vitamins-and-chemical-elements', 'en:breakfast-cereals-very-rich-in-fibre-fortified-with-vitamins-and-chemical-elements']
   swaps: cereal
 
 - id: crisp-rice-cereal
@@ -393,6 +427,7 @@
   proxy: {en: 'Puffed multigrain cereal', fr: 'Multi-céréales soufflées'}
   density: 0.11
   packageGrams: 450
+  categoryTags: ['en:puffed-rice']
   swaps: cereal
 
 - id: chocolate-cereal
@@ -405,6 +440,7 @@
   agribalyse: {code: '32001', agriculture: 2.12, processing: 0.33, packaging: 0.629, transport: 0.287, retail: 0.0269}
   density: 0.15
   packageGrams: 450
+  categoryTags: ['en:breakfast-cereals-filled-with-chocolate', 'en:breakfast-cereals-filled-with-chocolate-hazelnuts', 'en:breakfast-chocolate-cereals-with-wheat-grain-flakes-not-fortified-with-vitamins-and-chemical-elements', 'en:breakfast-chocolate-high-fiber-cereals-fortified-with-vitamins-and-chemical-elements', 'en:chocolate-cereals', 'en:chocolate-puffed-wheat-grains-fortified-with-vitamins-and-chemical-elements', 'en:chocolate-wheat-grain-flakes-fortified-with-vitamins-and-chemical-elements', 'en:diet-chocolate-breakfast-cereals-fortified-with-vitamins-and-chemical-elements', 'en:unfortified-diet-chocolate-breakfast-cereals']
   swaps: cereal
 
 - id: granola
@@ -417,6 +453,7 @@
   agribalyse: {code: '32108', agriculture: 1.6, processing: 0.173, packaging: 0.492, transport: 0.257, retail: 0.0269}
   density: 0.52
   packageGrams: 450
+  categoryTags: ['en:crunchy-chocolate-muesli-fortified-with-vitamins-and-chemical-elements', 'en:crunchy-muesli-with-chocolate-not-fortified-with-vitamins-and-chemical-elements', 'en:crunchy-muesli-with-fruits-not-fortified-with-vitamins-and-chemical-elements', 'en:crunchy-mueslis', 'en:crunchy-mueslis-with-fruits', 'en:mueslis-with-chocolate', 'en:mueslis-with-fruits']
   swaps: granola
 
 - id: muesli
@@ -429,6 +466,7 @@
   agribalyse: {code: '32128', agriculture: 1.6, processing: 0.173, packaging: 0.492, transport: 0.257, retail: 0.0269}
   density: 0.36
   packageGrams: 500
+  categoryTags: ['en:bircher-style-muesli-flakes-with-fruits-fortified-with-vitamins-and-chemical-elements', 'en:bircher-style-muesli-flakes-with-fruits-not-fortified-with-vitamins-and-chemical-elements', 'en:bircher-style-mueslis', 'en:bircher-style-sugar-free-muesli-flakes-with-fruits', 'en:mueslis']
   swaps: granola
 
 - id: granola-bar
@@ -443,6 +481,22 @@
   packageGrams: 180
   pieceGrams: 30
   unitGrams: {bar: 30}
+  categoryTags: ['en:bars', 'en:cereal-bars', 'en:cereal-bars-with-nuts', 'en:fruits-cereal-bars', 'en:nut-bars', 'fr:barres-aux-fruits']
+  swaps: cereal-bar
+
+- id: chocolate-granola-bar
+  en: [Chocolate granola bars, chocolate cereal bar, chocolate chip granola bar]
+  gb: [Chocolate cereal bars]
+  fr: [Barres de céréales au chocolat, barre tendre au chocolat]
+  family: breakfast-cereal
+  aisle: snacks
+  illustration: chocolate-bar
+  contains: [dairy, gluten, soy, tree_nuts, peanuts]
+  agribalyse: {code: '31106', agriculture: 5.31, processing: 0.209, packaging: 1.09, transport: 0.256, retail: 0.0269}
+  packageGrams: 150
+  pieceGrams: 25
+  unitGrams: {bar: 25}
+  categoryTags: ['en:cereal-bar-with-chocolate-fortified-with-vitamins-and-minerals', 'en:chocolate-cereal-bars', 'en:chocolate-covered-bars-with-milk-and-cereals']
   swaps: cereal-bar
 
 - id: protein-bar
@@ -457,6 +511,7 @@
   packageGrams: 220
   pieceGrams: 55
   unitGrams: {bar: 55}
+  categoryTags: ['en:energy-bars', 'en:protein-bars']
   swaps: cereal-bar
 
 - id: pasta
@@ -470,6 +525,7 @@
   density: 0.42
   packageGrams: 500
   unitGrams: {bag: 500}
+  categoryTags: ['en:dry-durum-wheat-pasta', 'en:fusilli', 'en:pastas', 'en:penne', 'en:penne-rigate', 'en:rigatoni']
 
 - id: spaghetti
   en: [Spaghetti, linguine, fettuccine, tagliatelle, pappardelle, bucatini, angel hair, angel hair pasta, capellini, spaghettini, linguini, fettuccini, vermicelli]
@@ -481,6 +537,7 @@
   agribalyse: {code: '9810', agriculture: 0.752, processing: 0.989, packaging: 0.0556, transport: 0.156, retail: 0.0269}
   density: 0.42
   packageGrams: 500
+  categoryTags: ['en:bucatini', 'en:capellini', 'en:linguine', 'en:spaghetti', 'en:tagliatelle']
 
 - id: macaroni
   en: [Macaroni, elbow macaroni, elbow pasta, ditalini, pastina, soup pasta, acini di pepe]
@@ -516,6 +573,7 @@
   packageGrams: 500
   pieceGrams: 22
   unitGrams: {sheet: 22}
+  categoryTags: ['en:lasagna-sheets']
 
 - id: whole-wheat-pasta
   en: [Whole wheat pasta, wholewheat pasta, wholemeal pasta, whole wheat spaghetti, whole grain pasta, brown pasta]
@@ -538,6 +596,7 @@
   agribalyse: {code: '9874', agriculture: 0.601, processing: 0.311, packaging: 0.0556, transport: 0.391, retail: 0.0269}
   density: 0.42
   packageGrams: 400
+  categoryTags: ['en:chickpea-pasta', 'en:corn-pasta', 'en:gluten-free-pasta', 'en:gluten-free-spaghetti', 'en:lentil-pasta', 'en:rice-pasta']
 
 - id: fresh-pasta
   en: [Fresh pasta, fresh tagliatelle, fresh egg pasta, spaetzle]
@@ -549,6 +608,7 @@
   agribalyse: {code: '9815', agriculture: 0.698, processing: 0.128, packaging: 0.0527, transport: 0.142, retail: 0.033}
   density: 0.45
   packageGrams: 300
+  categoryTags: ['en:fresh-egg-pasta', 'en:fresh-pasta']
 
 - id: cooked-pasta
   en: [Cooked pasta, cooked spaghetti, cooked noodles, cooked macaroni]
@@ -560,6 +620,7 @@
   agribalyse: {code: '9811', agriculture: 0.333, processing: 0.438, packaging: 0.0246, transport: 0.069, retail: 0.0119}
   density: 0.59
   packageGrams: 300
+  categoryTags: ['en:cooked-unsalted-dried-pasta']
 
 - id: gnocchi
   en: [Gnocchi, potato gnocchi]
@@ -571,6 +632,7 @@
   agribalyse: {code: '26264', agriculture: 0.282, processing: 0.013, packaging: 0.346, transport: 0.255, retail: 0.0417}
   density: 0.65
   packageGrams: 500
+  categoryTags: ['en:gnocchi', 'en:gnocchi-of-durum-wheat-semolina', 'en:potato-gnocchi']
 
 - id: egg-noodle
   en: [Egg noodles, noodles, egg pasta, chow mein noodles, lo mein noodles, wide egg noodles]
@@ -582,6 +644,7 @@
   agribalyse: {code: '9821', agriculture: 0.713, processing: 0.937, packaging: 0.0393, transport: 0.149, retail: 0.0209}
   density: 0.16
   packageGrams: 340
+  categoryTags: ['en:dry-egg-pastas', 'en:egg-noodles', 'en:egg-pastas', 'en:noodles']
 
 - id: udon-noodle
   en: [Udon noodles, udon, wheat noodles, somen]
@@ -594,6 +657,7 @@
   proxy: {en: 'Dried pasta', fr: 'Pâtes sèches'}
   density: 0.42
   packageGrams: 300
+  categoryTags: ['en:udon']
 
 - id: soba-noodle
   en: [Soba noodles, soba, buckwheat noodles]
@@ -606,6 +670,7 @@
   proxy: {en: 'Dried pasta', fr: 'Pâtes sèches'}
   density: 0.42
   packageGrams: 250
+  categoryTags: ['en:soba']
 
 - id: instant-noodle
   en: [Instant noodles, ramen, ramen noodles, instant ramen, cup noodles, pot noodle]
@@ -618,6 +683,7 @@
   density: 0.3
   packageGrams: 255
   pieceGrams: 85
+  categoryTags: ['en:flavoured-dehydrated-asian-noodles', 'en:instant-noodles', 'en:pot-noodles']
 
 - id: rice-noodle
   en: [Rice noodles, rice vermicelli, pad thai noodles, rice stick noodles, vermicelli noodles]
@@ -628,6 +694,7 @@
   agribalyse: {code: '9900', agriculture: 0.63, processing: 0.0494, packaging: 0.513, transport: 0.35, retail: 0.0141}
   density: 0.35
   packageGrams: 250
+  categoryTags: ['en:dried-rice-noodles', 'en:rice-vermicelli']
 
 - id: glass-noodle
   en: [Glass noodles, cellophane noodles, bean thread noodles, sweet potato noodles, shirataki noodles, konjac noodles]
@@ -639,6 +706,7 @@
   proxy: {en: 'Rice noodles', fr: 'Nouilles de riz'}
   density: 0.59
   packageGrams: 250
+  categoryTags: ['en:cellophane-noodles']
 
 - id: rice-paper
   en: [Rice paper, rice paper wrapper, rice wrapper]
@@ -651,6 +719,7 @@
   packageGrams: 200
   pieceGrams: 9
   unitGrams: {sheet: 9}
+  categoryTags: ['en:rice-paper']
 
 - id: all-purpose-flour
   en: [All-purpose flour, flour, plain flour, white flour, wheat flour, ap flour, unbleached flour]
@@ -664,6 +733,7 @@
   density: 0.53
   packageGrams: 1000
   unitGrams: {bag: 1000}
+  categoryTags: ['en:flours', 'en:semi-polished-wheat-flours', 'en:wheat-flour-type-55-for-bread', 'en:wheat-flours', 'en:white-common-wheat-flours']
 
 - id: bread-flour
   en: [Bread flour, strong flour, strong white flour, strong white bread flour, 00 flour, pizza flour, high gluten flour]
@@ -677,6 +747,7 @@
   density: 0.58
   packageGrams: 1000
   unitGrams: {bag: 1000}
+  categoryTags: ['en:bread-flours', 'en:wheat-flour-type-65', 'fr:farines-de-froment-t65']
 
 - id: cake-flour
   en: [Cake flour, pastry flour, sponge flour]
@@ -689,6 +760,7 @@
   density: 0.58
   packageGrams: 1000
   unitGrams: {bag: 1000}
+  categoryTags: ['en:wheat-flour-t405']
 
 - id: self-rising-flour
   en: [Self-rising flour, self-raising flour]
@@ -702,6 +774,7 @@
   density: 0.53
   packageGrams: 1000
   unitGrams: {bag: 1000}
+  categoryTags: ['en:self-raising-wheat-flour']
 
 - id: whole-wheat-flour
   en: [Whole wheat flour, wholemeal flour, wholewheat flour, whole grain flour, atta, chapati flour, graham flour]
@@ -715,6 +788,7 @@
   density: 0.51
   packageGrams: 1000
   unitGrams: {bag: 1000}
+  categoryTags: ['en:wheat-flour-t110', 'en:whole-wheat-flours']
 
 - id: rye-flour
   en: [Rye flour, rye]
@@ -727,6 +801,7 @@
   density: 0.43
   packageGrams: 1000
   unitGrams: {bag: 1000}
+  categoryTags: ['en:rye-flours']
 
 - id: spelt-flour
   en: [Spelt flour]
@@ -739,6 +814,7 @@
   density: 0.51
   packageGrams: 1000
   unitGrams: {bag: 1000}
+  categoryTags: ['en:spelt-flours']
 
 - id: oat-flour
   en: [Oat flour]
@@ -752,6 +828,7 @@
   density: 0.44
   packageGrams: 500
   unitGrams: {bag: 1000}
+  categoryTags: ['en:oat-flours']
 
 - id: barley-flour
   en: [Barley flour, malt powder, malted barley]
@@ -764,6 +841,7 @@
   density: 0.63
   packageGrams: 500
   unitGrams: {bag: 1000}
+  categoryTags: ['en:barley-flours']
 
 - id: buckwheat-flour
   en: [Buckwheat flour]
@@ -775,6 +853,7 @@
   density: 0.51
   packageGrams: 500
   unitGrams: {bag: 1000}
+  categoryTags: ['en:buckwheat-flours']
 
 - id: rice-flour
   en: [Rice flour, glutinous rice flour, brown rice flour, sweet rice flour]
@@ -786,6 +865,7 @@
   density: 0.67
   packageGrams: 500
   unitGrams: {bag: 1000}
+  categoryTags: ['en:rice-flours']
   swaps: rice-flour
 
 - id: masa-harina
@@ -810,6 +890,7 @@
   density: 0.39
   packageGrams: 500
   unitGrams: {bag: 1000}
+  categoryTags: ['en:chickpea-flours']
 
 - id: millet-flour
   en: [Millet flour, sorghum flour, teff flour]
@@ -821,6 +902,7 @@
   density: 0.5
   packageGrams: 500
   unitGrams: {bag: 1000}
+  categoryTags: ['en:millet-flours', 'en:sorghum-flours', 'en:teff-flours']
 
 - id: chestnut-flour
   en: [Chestnut flour]
@@ -833,6 +915,7 @@
   density: 0.45
   packageGrams: 500
   unitGrams: {bag: 1000}
+  categoryTags: ['en:chestnut-flours']
 
 - id: gluten-free-flour
   en: [Gluten-free flour, gluten-free flour blend, gluten-free all-purpose flour, gluten-free plain flour]
@@ -857,6 +940,7 @@
   density: 0.54
   packageGrams: 400
   unitGrams: {bag: 1000}
+  categoryTags: ['en:corn-starch']
 
 - id: potato-starch
   en: [Potato starch, potato flour]
@@ -869,6 +953,7 @@
   density: 0.68
   packageGrams: 250
   unitGrams: {bag: 1000}
+  categoryTags: ['en:potato-flours', 'en:potato-starches']
 
 - id: tapioca-starch
   en: [Tapioca starch, tapioca flour, arrowroot, arrowroot powder, cassava flour, arrowroot starch]
@@ -881,6 +966,7 @@
   density: 0.54
   packageGrams: 400
   unitGrams: {bag: 1000}
+  categoryTags: ['en:cassava-flour', 'en:tapioca-flours']
 
 - id: pancake-mix
   en: [Pancake mix, baking mix, waffle mix, bisquick, biscuit mix, cornbread mix, corn muffin mix, batter mix, bread mix]
@@ -894,6 +980,7 @@
   density: 0.53
   packageGrams: 500
   unitGrams: {bag: 1000}
+  categoryTags: ['en:pancake-mixes']
 
 - id: sourdough-starter
   en: [Sourdough starter, levain]
@@ -920,11 +1007,12 @@
   packageGrams: 600
   pieceGrams: 600
   unitGrams: {slice: 30, loaf: 600}
+  categoryTags: ['en:sliced-breads', 'en:white-breads']
 
 - id: whole-wheat-bread
   en: [Whole wheat bread, wholemeal bread, brown bread, wheat bread, whole grain bread, wholemeal loaf, wholegrain bread]
   gb: [Wholemeal bread]
-  fr: [Pain complet, pain de blé entier, pain de mie complet, pain brun]
+  fr: [Pain de mie complet, pain de blé entier, pain brun]
   family: bread
   aisle: bakery
   illustration: bread
@@ -934,6 +1022,7 @@
   packageGrams: 600
   pieceGrams: 600
   unitGrams: {slice: 32, loaf: 600}
+  categoryTags: ['en:bran-sliced-breads', 'en:wholemeal-sliced-breads']
 
 - id: multigrain-bread
   en: [Multigrain bread, seeded bread, granary bread, seeded loaf, sprouted bread]
@@ -947,6 +1036,7 @@
   packageGrams: 600
   pieceGrams: 600
   unitGrams: {slice: 35, loaf: 600}
+  categoryTags: ['en:breads-with-seeds', 'en:multigrain-sliced-breads']
 
 - id: country-bread
   en: [Country bread, crusty bread, rustic bread, italian bread, artisan bread, farmhouse loaf, bloomer, tiger bread, soda bread]
@@ -960,6 +1050,22 @@
   packageGrams: 500
   pieceGrams: 500
   unitGrams: {slice: 40, loaf: 500}
+  categoryTags: ['en:breads', 'en:country-style-french-baguette-breads', 'en:home-made-bread-with-flour-for-home-made-bread-preparation', 'en:wheat-breads']
+
+- id: whole-wheat-bakery-loaf
+  en: [Whole wheat bakery loaf, crusty whole wheat bread, bran bread]
+  gb: [Wholemeal bakery loaf]
+  fr: [Pain complet, pain intégral, pain au son, pain bis]
+  family: bread
+  aisle: bakery
+  illustration: bread
+  contains: [gluten]
+  agribalyse: {code: '7110', agriculture: 0.389, processing: 0.181, packaging: 0.0486, transport: 0.148, retail: 0.0121}
+  density: 0.19
+  packageGrams: 500
+  pieceGrams: 500
+  unitGrams: {slice: 40, loaf: 500}
+  categoryTags: ['en:bran-bread', 'en:wholemeal-breads']
 
 - id: baguette
   en: [Baguette, french bread, french stick, french loaf]
@@ -973,6 +1079,7 @@
   packageGrams: 250
   pieceGrams: 250
   unitGrams: {slice: 20, loaf: 250}
+  categoryTags: ['en:baguettes']
 
 - id: sourdough-bread
   en: [Sourdough bread, sourdough, sourdough loaf]
@@ -986,6 +1093,7 @@
   packageGrams: 600
   pieceGrams: 600
   unitGrams: {slice: 50, loaf: 600}
+  categoryTags: ['en:sourdough-baguettes', 'en:sourdough-breads']
 
 - id: rye-bread
   en: [Rye bread, pumpernickel, pumpernickel bread]
@@ -999,6 +1107,7 @@
   packageGrams: 500
   pieceGrams: 500
   unitGrams: {slice: 32, loaf: 500}
+  categoryTags: ['en:pumpernickel', 'en:rye-breads']
 
 - id: gluten-free-bread
   en: [Gluten-free bread]
@@ -1012,6 +1121,7 @@
   packageGrams: 400
   pieceGrams: 400
   unitGrams: {slice: 30, loaf: 400}
+  categoryTags: ['en:gluten-free-breads']
 
 - id: ciabatta
   en: [Ciabatta, focaccia, panini roll, ciabatta roll]
@@ -1024,6 +1134,7 @@
   packageGrams: 270
   pieceGrams: 270
   unitGrams: {slice: 30, loaf: 270}
+  categoryTags: ['en:ciabattas', 'en:focaccia', 'en:panini-breads']
 
 - id: bread-roll
   en: [Bread rolls, roll, dinner roll, bun, sub roll, hoagie roll, kaiser roll, sandwich roll, bap, hawaiian roll]
@@ -1036,6 +1147,7 @@
   proxy: {en: 'French bread', fr: 'Pain courant'}
   packageGrams: 330
   pieceGrams: 55
+  categoryTags: ['en:bread-rolls']
 
 - id: burger-bun
   en: [Burger buns, hamburger bun, brioche bun, slider bun, burger roll, hamburger roll]
@@ -1047,6 +1159,7 @@
   agribalyse: {code: '7259', agriculture: 1.32, processing: 0.187, packaging: 0.11, transport: 0.175, retail: 0.0121}
   packageGrams: 330
   pieceGrams: 55
+  categoryTags: ['en:hamburger-buns']
 
 - id: hot-dog-bun
   en: [Hot dog buns, hot dog roll, hotdog bun, finger roll]
@@ -1059,6 +1172,7 @@
   agribalyse: {code: '7259', agriculture: 1.32, processing: 0.187, packaging: 0.11, transport: 0.175, retail: 0.0121}
   packageGrams: 380
   pieceGrams: 48
+  categoryTags: ['en:hot-dog-buns']
 
 - id: bagel
   en: [Bagels, everything bagel, bagel thins]
@@ -1070,6 +1184,7 @@
   agribalyse: {code: '7258', agriculture: 0.451, processing: 0.182, packaging: 0.333, transport: 0.158, retail: 0.0121}
   packageGrams: 450
   pieceGrams: 95
+  categoryTags: ['en:bagel-breads']
 
 - id: english-muffin
   en: [English muffins, breakfast muffin]
@@ -1081,6 +1196,7 @@
   agribalyse: {code: '7257', agriculture: 1.32, processing: 0.187, packaging: 0.333, transport: 0.18, retail: 0.0121}
   packageGrams: 340
   pieceGrams: 57
+  categoryTags: ['en:english-muffins']
 
 - id: crumpet
   en: [Crumpets, pikelet]
@@ -1093,6 +1209,7 @@
   proxy: {en: 'English muffins', fr: 'Muffins anglais'}
   packageGrams: 330
   pieceGrams: 55
+  categoryTags: ['en:crumpets']
 
 - id: pita-bread
   en: [Pita bread, pita, pitta, pitta bread, pita pocket]
@@ -1105,6 +1222,7 @@
   agribalyse: {code: '7180', agriculture: 0.398, processing: 0.183, packaging: 0.333, transport: 0.158, retail: 0.0121}
   packageGrams: 360
   pieceGrams: 60
+  categoryTags: ['en:flatbreads', 'en:pitas']
 
 - id: naan
   en: [Naan, naan bread, flatbread, flat bread, lavash, roti, chapati, paratha]
@@ -1117,6 +1235,7 @@
   proxy: {en: 'Pita bread', fr: 'Pain pita'}
   packageGrams: 360
   pieceGrams: 90
+  categoryTags: ['en:naans', 'en:paratha']
 
 - id: flour-tortilla
   en: [Flour tortillas, tortilla, wrap, tortilla wrap, whole wheat tortilla, burrito wrap]
@@ -1129,6 +1248,7 @@
   agribalyse: {code: '7815_1', agriculture: 0.552, processing: 0.176, packaging: 0.333, transport: 0.162, retail: 0.0121}
   packageGrams: 400
   pieceGrams: 49
+  categoryTags: ['en:wheat-flatbreads']
 
 - id: corn-tortilla
   en: [Corn tortillas]
@@ -1139,6 +1259,7 @@
   agribalyse: {code: '7813', agriculture: 0.552, processing: 0.199, packaging: 0.11, transport: 0.157, retail: 0.0121}
   packageGrams: 320
   pieceGrams: 26
+  categoryTags: ['en:corn-flatbreads']
 
 - id: garlic-bread
   en: [Garlic bread, garlic baguette]
@@ -1152,6 +1273,7 @@
   packageGrams: 300
   pieceGrams: 200
   unitGrams: {slice: 30}
+  categoryTags: ['en:garlic-baguettes', 'en:garlic-breads']
 
 - id: cornbread
   en: [Cornbread, corn bread]
@@ -1177,6 +1299,7 @@
   proxy: {en: 'Rusks', fr: 'Biscottes'}
   density: 0.46
   packageGrams: 250
+  categoryTags: ['en:bread-crumbs', 'en:panko']
 
 - id: stuffing-mix
   en: [Stuffing mix, stuffing, sage and onion stuffing]
@@ -1200,6 +1323,7 @@
   agribalyse: {code: '7432', agriculture: 0.498, processing: 0.211, packaging: 0.102, transport: 0.24, retail: 0.0121}
   density: 0.13
   packageGrams: 140
+  categoryTags: ['en:croutons', 'en:croutons-with-garlic', 'en:plain-croutons']
 
 - id: croissant
   en: [Croissants, butter croissant]
@@ -1211,6 +1335,7 @@
   agribalyse: {code: '7620', agriculture: 2.02, processing: 0.182, packaging: 0.536, transport: 0.193, retail: 0.0121}
   packageGrams: 230
   pieceGrams: 57
+  categoryTags: ['en:butter-croissants', 'en:croissants']
   swaps: breakfast-pastry
 
 - id: chocolate-croissant
@@ -1224,6 +1349,7 @@
   agribalyse: {code: '7730', agriculture: 4.75, processing: 0.212, packaging: 0.536, transport: 0.219, retail: 0.0121}
   packageGrams: 260
   pieceGrams: 65
+  categoryTags: ['en:brioche-filled-with-chocolate', 'en:chocolate-croissant', 'en:chocolate-croissant-prepacked']
   swaps: chocolate-pastry
 
 - id: danish-pastry
@@ -1236,6 +1362,7 @@
   agribalyse: {code: '7720', agriculture: 2.05, processing: 0.181, packaging: 0.135, transport: 0.186, retail: 0.0121}
   packageGrams: 300
   pieceGrams: 90
+  categoryTags: ['en:breads-with-raisins', 'en:viennoiseries']
   swaps: breakfast-pastry
 
 - id: brioche
@@ -1250,6 +1377,7 @@
   packageGrams: 500
   pieceGrams: 500
   unitGrams: {slice: 35, loaf: 500}
+  categoryTags: ['en:brioche-filled-with-chocolate-drops', 'en:brioches', 'en:panettone', 'en:pure-butter-brioche']
   swaps: brioche
 
 - id: milk-roll
@@ -1262,6 +1390,7 @@
   agribalyse: {code: '7711', agriculture: 1.8, processing: 0.187, packaging: 0.135, transport: 0.181, retail: 0.0121}
   packageGrams: 350
   pieceGrams: 35
+  categoryTags: ['en:milk-bread-rolls']
 
 - id: raisin-bread
   en: [Raisin bread, fruit loaf, hot cross bun, teacake, malt loaf, cinnamon raisin bread]
@@ -1275,6 +1404,7 @@
   packageGrams: 400
   pieceGrams: 65
   unitGrams: {slice: 30, loaf: 400}
+  categoryTags: ['en:brioche-sandwich-bread', 'en:vienna-bread']
 
 - id: scone
   en: [Scones, buttermilk biscuit, refrigerated biscuit, biscuit dough]
@@ -1287,6 +1417,7 @@
   proxy: {en: 'Milk rolls', fr: 'Pains au lait'}
   packageGrams: 300
   pieceGrams: 60
+  categoryTags: ['en:scones']
 
 - id: pancake
   en: [Pancakes, scotch pancake, crepe]
@@ -1298,6 +1429,20 @@
   agribalyse: {code: '23799', agriculture: 0.977, processing: 0.177, packaging: 0.168, transport: 0.153, retail: 0.0269}
   packageGrams: 300
   pieceGrams: 40
+  categoryTags: ['en:crepe-filled-with-strawberries', 'en:crepes', 'en:crepes-and-galettes', 'en:crepes-filled-with-sugar', 'en:pancakes', 'en:plain-crepes']
+
+- id: chocolate-filled-crepe
+  en: [Chocolate-filled crepes]
+  fr: [Crêpes fourrées au chocolat, crêpe au chocolat]
+  family: pastry
+  aisle: bakery
+  illustration: pancakes
+  contains: [dairy, egg, gluten, soy, tree_nuts]
+  agribalyse: {code: '23829', agriculture: 3.55, processing: 0.205, packaging: 0.566, transport: 0.181, retail: 0.0269}
+  packageGrams: 300
+  pieceGrams: 32
+  categoryTags: ['en:filled-crepes-with-chocolate']
+  swaps: chocolate-pastry
 
 - id: buckwheat-crepe
   en: [Buckwheat crepes, buckwheat galette]
@@ -1308,6 +1453,7 @@
   agribalyse: {code: '23801', agriculture: 0.297, processing: 0.157, packaging: 0.168, transport: 0.174, retail: 0.0269}
   packageGrams: 300
   pieceGrams: 50
+  categoryTags: ['en:plain-buckwheat-crepes']
 
 - id: blini
   en: [Blinis]
@@ -1319,6 +1465,7 @@
   agribalyse: {code: '23805', agriculture: 0.977, processing: 0.177, packaging: 0.289, transport: 0.156, retail: 0.0121}
   packageGrams: 135
   pieceGrams: 15
+  categoryTags: ['fr:blinis']
 
 - id: waffle
   en: [Waffles, frozen waffle, belgian waffle, toaster waffle]
@@ -1330,6 +1477,7 @@
   agribalyse: {code: '23851', agriculture: 1.89, processing: 0.181, packaging: 0.168, transport: 0.178, retail: 0.0269}
   packageGrams: 300
   pieceGrams: 38
+  categoryTags: ['en:plain-waffles', 'en:waffles']
   swaps: breakfast-pastry
 
 - id: yorkshire-pudding
@@ -1346,7 +1494,7 @@
 
 - id: puff-pastry
   en: [Puff pastry, puff pastry sheet, all-butter puff pastry, crescent roll, crescent dough, vol-au-vent case]
-  fr: [Pâte feuilletée]
+  fr: [Pâte feuilletée, pâte à croissants]
   family: dough
   aisle: dairy_eggs
   illustration: pie
@@ -1355,6 +1503,7 @@
   packageGrams: 320
   pieceGrams: 245
   unitGrams: {sheet: 245}
+  categoryTags: ['en:puff-pastry-sheets', 'en:puff-pastry-with-vegetable-fat', 'en:pure-butter-puff-pastry']
   swaps: puff-pastry
 
 - id: pie-crust
@@ -1369,6 +1518,7 @@
   packageGrams: 230
   pieceGrams: 230
   unitGrams: {sheet: 230}
+  categoryTags: ['en:pie-dough', 'en:shortcrust-pastry', 'en:shortcrust-pastry-with-pure-butter']
   swaps: pie-crust
 
 - id: sweet-pastry
@@ -1382,6 +1532,7 @@
   packageGrams: 230
   pieceGrams: 230
   unitGrams: {sheet: 230}
+  categoryTags: ['en:frozen-shortbread-dough-with-pure-butter', 'en:shortbread-dough']
   swaps: sweet-pastry
 
 - id: phyllo-dough
@@ -1396,6 +1547,7 @@
   packageGrams: 270
   pieceGrams: 20
   unitGrams: {sheet: 20}
+  categoryTags: ['en:phyllo-dough']
 
 - id: brick-pastry
   en: [Brick pastry, spring roll wrapper, egg roll wrapper, brik pastry]
@@ -1433,6 +1585,7 @@
   agribalyse: {code: '37001', agriculture: 0.368, processing: 0.173, packaging: 0.477, transport: 0.243, retail: 0.0417}
   packageGrams: 400
   pieceGrams: 400
+  categoryTags: ['en:pizza-dough', 'en:thin-crust-pizza-shell']
 
 - id: cracker
   en: [Crackers, saltine, saltine cracker, cream cracker, water biscuit, water cracker, ritz cracker, butter cracker, wheat cracker, savoury biscuit, matzo, oyster cracker, oatcake]
@@ -1446,6 +1599,7 @@
   packageGrams: 200
   pieceGrams: 4
   unitGrams: {bag: 200, handful: 28}
+  categoryTags: ['en:appetizers', 'en:crackers-appetizers', 'en:plain-salty-snacks', 'en:salty-snacks', 'en:salty-snacks-with-reduced-fat', 'en:stacked-extruded-potato-crisps', 'en:wheat-crackers']
 
 - id: cheese-cracker
   en: [Cheese crackers, goldfish cracker, cheez-it, cheese straw, cheese biscuit]
@@ -1458,6 +1612,7 @@
   density: 0.26
   packageGrams: 200
   unitGrams: {bag: 200, handful: 28}
+  categoryTags: ['en:salted-crispy-crepe-with-cheese', 'en:salty-snacks-crackers-garnished-with-cheese']
 
 - id: crispbread
   en: [Crispbread, rye crispbread, ryvita]
@@ -1470,6 +1625,7 @@
   packageGrams: 250
   pieceGrams: 10
   unitGrams: {bag: 200, handful: 28, slice: 10}
+  categoryTags: ['en:crispbreads', 'en:extruded-and-grilled-crispbread', 'en:extruded-crispbreads']
 
 - id: rusk
   en: [Rusks, melba toast, crostini, zwieback]
@@ -1482,6 +1638,7 @@
   packageGrams: 300
   pieceGrams: 9
   unitGrams: {bag: 200, handful: 28, slice: 9}
+  categoryTags: ['en:multigrain-rusks', 'en:rusks', 'en:rusks-without-salt', 'en:toasted-bread-rolls', 'en:toasts', 'en:wheat-rusk-slices', 'en:wholemeal-rusks']
 
 - id: breadstick
   en: [Breadsticks, grissini, bread stick]
@@ -1494,6 +1651,7 @@
   packageGrams: 125
   pieceGrams: 6
   unitGrams: {bag: 200, handful: 28}
+  categoryTags: ['en:breadsticks']
 
 - id: pretzel
   en: [Pretzels, pretzel stick]
@@ -1506,6 +1664,7 @@
   density: 0.19
   packageGrams: 200
   unitGrams: {bag: 200, handful: 28}
+  categoryTags: ['en:pretzel']
 
 - id: pita-chip
   en: [Pita chips, bagel chips]
@@ -1530,6 +1689,7 @@
   density: 0.12
   packageGrams: 280
   unitGrams: {bag: 280, handful: 28}
+  categoryTags: ['en:corn-chips']
 
 - id: taco-shell
   en: [Taco shells, tostada, tostada shell, hard taco shell]
@@ -1554,6 +1714,7 @@
   density: 0.1
   packageGrams: 150
   unitGrams: {bag: 200, handful: 28}
+  categoryTags: ['en:puffed-salty-snacks-made-from-maize', 'en:puffed-salty-snacks-made-from-maize-with-peanuts', 'en:puffed-salty-snacks-made-from-potato', 'en:puffed-salty-snacks-made-from-potato-and-soy']
 
 - id: popcorn
   en: [Popcorn, microwave popcorn, kettle corn, popped popcorn, caramel corn]
@@ -1566,6 +1727,7 @@
   density: 0.045
   packageGrams: 200
   unitGrams: {bag: 200, handful: 8}
+  categoryTags: ['en:popcorn', 'en:salted-popcorn']
 
 - id: popcorn-kernel
   en: [Popcorn kernels, popping corn]
@@ -1577,9 +1739,10 @@
   density: 0.7
   packageGrams: 500
   unitGrams: {bag: 200, handful: 28}
+  categoryTags: ['en:corn-grain']
 
 - id: rice-cake
-  en: [Rice cakes, rice cracker, corn cake]
+  en: [Rice cakes, rice cracker]
   fr: [Galettes de riz, galette de riz soufflé, craquelins de riz]
   family: savoury-snack
   aisle: snacks
@@ -1588,6 +1751,20 @@
   packageGrams: 130
   pieceGrams: 9
   unitGrams: {bag: 200, handful: 28}
+  categoryTags: ['en:puffed-rice-cakes', 'en:puffed-wholegrain-rice-cakes', 'en:rice-crackers']
+
+- id: corn-cake
+  en: [Corn cakes, corn thins, multigrain cake]
+  fr: [Galettes de maïs soufflé, galettes multicéréales]
+  family: savoury-snack
+  aisle: snacks
+  illustration: rice-cracker
+  contains: [gluten]
+  agribalyse: {code: '7353', agriculture: 0.614, processing: 0.154, packaging: 0.084, transport: 0.205, retail: 0.0121}
+  packageGrams: 130
+  pieceGrams: 7
+  unitGrams: {bag: 200, handful: 28}
+  categoryTags: ['en:puffed-buckwheat-cakes', 'en:puffed-cereal-cakes', 'en:puffed-corn-cakes', 'en:puffed-lentil-cakes', 'en:puffed-multigrain-cakes']
 
 - id: prawn-cracker
   en: [Prawn crackers, shrimp chips]
@@ -1600,6 +1777,7 @@
   density: 0.06
   packageGrams: 80
   unitGrams: {bag: 200, handful: 28}
+  categoryTags: ['en:prawn-crackers']
   swaps: prawn-cracker
 
 - id: poppadom
@@ -1613,6 +1791,7 @@
   packageGrams: 100
   pieceGrams: 10
   unitGrams: {bag: 200, handful: 28}
+  categoryTags: ['en:papadum']
 
 - id: snack-mix
   en: [Snack mix, bombay mix, party mix, snacks, chex mix]

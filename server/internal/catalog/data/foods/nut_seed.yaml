@@ -10,6 +10,7 @@
   packageGrams: 200
   pieceGrams: 1.2
   unitGrams: {handful: 30, bag: 200}
+  categoryTags: ['en:almonds', 'en:blanched-almonds', 'en:roasted-almonds', 'en:roasted-and-salted-almonds', 'en:salted-almonds', 'en:whole-almonds']
 
 - id: almond-flour
   en: [Almond flour, almond meal, ground almonds]
@@ -23,6 +24,7 @@
   density: 0.4
   packageGrams: 200
   unitGrams: {handful: 30, bag: 200}
+  categoryTags: ['en:almond-peeled-unpeeled-or-blanched', 'en:ground-almonds']
 
 - id: walnut
   en: [Walnuts, walnut halves, walnut pieces, black walnut]
@@ -36,6 +38,7 @@
   packageGrams: 200
   pieceGrams: 4
   unitGrams: {handful: 30, bag: 200}
+  categoryTags: ['en:walnut-kernels', 'en:walnuts']
   swaps: nut
 
 - id: pecan
@@ -50,6 +53,7 @@
   packageGrams: 200
   pieceGrams: 3
   unitGrams: {handful: 30, bag: 200}
+  categoryTags: ['en:pecan-nuts']
   swaps: nut
 
 - id: cashew
@@ -64,6 +68,7 @@
   packageGrams: 200
   pieceGrams: 1.6
   unitGrams: {handful: 30, bag: 200}
+  categoryTags: ['en:cashew-nuts', 'en:roasted-cashew-nuts']
   swaps: cashew
 
 - id: hazelnut
@@ -78,6 +83,7 @@
   packageGrams: 200
   pieceGrams: 1.4
   unitGrams: {handful: 30, bag: 200}
+  categoryTags: ['en:hazelnuts']
   swaps: nut
 
 - id: pistachio
@@ -92,6 +98,7 @@
   packageGrams: 200
   pieceGrams: 0.7
   unitGrams: {handful: 30, bag: 200}
+  categoryTags: ['en:pistachios', 'en:roasted-pistachios']
   swaps: nut
 
 - id: pine-nut
@@ -105,6 +112,7 @@
   density: 0.57
   packageGrams: 100
   unitGrams: {handful: 30, bag: 200}
+  categoryTags: ['en:pine-nuts']
   swaps: pine-nut
 
 - id: macadamia-nut
@@ -119,6 +127,7 @@
   packageGrams: 125
   pieceGrams: 2.5
   unitGrams: {handful: 30, bag: 200}
+  categoryTags: ['en:macadamia-nuts']
   swaps: cashew
 
 - id: brazil-nut
@@ -133,6 +142,7 @@
   packageGrams: 200
   pieceGrams: 5
   unitGrams: {handful: 30, bag: 200}
+  categoryTags: ['en:brazil-nuts']
   swaps: nut
 
 - id: mixed-nut
@@ -146,6 +156,7 @@
   density: 0.55
   packageGrams: 200
   unitGrams: {handful: 30, bag: 200}
+  categoryTags: ['en:mixed-nuts', 'en:nuts']
 
 - id: trail-mix
   en: [Trail mix, fruit and nut mix]
@@ -158,6 +169,7 @@
   density: 0.63
   packageGrams: 200
   unitGrams: {handful: 30, bag: 200}
+  categoryTags: ['en:mix-of-grains-and-dried-fruit', 'en:mix-of-grains-and-raisins']
 
 - id: chestnut
   en: [Chestnuts, cooked chestnut, chestnut puree]
@@ -171,6 +183,7 @@
   packageGrams: 200
   pieceGrams: 9
   unitGrams: {handful: 30, bag: 200}
+  categoryTags: ['en:chestnuts']
 
 - id: shredded-coconut
   en: [Shredded coconut, desiccated coconut, coconut flakes, flaked coconut, coconut, dried coconut, coconut chips]
@@ -183,6 +196,7 @@
   agribalyse: {code: '15007', agriculture: 1.14, processing: 0.000441, packaging: 0.376, transport: 0.523, retail: 0.0485}
   density: 0.39
   packageGrams: 200
+  categoryTags: ['en:dried-coconut-kernel', 'en:dried-coconuts']
 
 - id: fresh-coconut
   en: [Fresh coconut, whole coconut]
@@ -195,6 +209,7 @@
   density: 0.34
   packageGrams: 760
   pieceGrams: 760
+  categoryTags: ['en:fresh-ripe-coconut-kernel']
 
 - id: coconut-flour
   en: [Coconut flour]
@@ -219,6 +234,7 @@
   density: 0.62
   packageGrams: 300
   unitGrams: {handful: 30, bag: 300}
+  categoryTags: ['en:coated-peanuts', 'en:peanut-grilled-salted', 'en:peanuts', 'en:roasted-peanuts']
   swaps: peanut
 
 - id: peanut-butter
@@ -232,6 +248,7 @@
   density: 1.09
   packageGrams: 450
   unitGrams: {jar: 450}
+  categoryTags: ['en:creamy-peanut-butters', 'en:crunchy-peanut-butters', 'en:peanut-butters']
   swaps: peanut-butter
 
 - id: almond-butter
@@ -246,6 +263,7 @@
   density: 1.06
   packageGrams: 340
   unitGrams: {jar: 340}
+  categoryTags: ['en:almond-butters', 'en:almond-spreads']
 
 - id: cashew-butter
   en: [Cashew butter]
@@ -259,6 +277,7 @@
   density: 1.08
   packageGrams: 340
   unitGrams: {jar: 340}
+  categoryTags: ['en:cashew-butters']
   swaps: peanut-butter
 
 - id: hazelnut-butter
@@ -273,6 +292,7 @@
   density: 1.06
   packageGrams: 250
   unitGrams: {jar: 250}
+  categoryTags: ['en:hazelnut-butters']
   swaps: peanut-butter
 
 - id: sunflower-seed
@@ -285,6 +305,7 @@
   density: 0.59
   packageGrams: 250
   unitGrams: {handful: 30}
+  categoryTags: ['en:sunflower-seed-grilled-and-salted', 'en:sunflower-seeds']
 
 - id: sunflower-seed-butter
   en: [Sunflower seed butter, sunflower butter, sunbutter, seed butter]
@@ -297,6 +318,7 @@
   density: 1.08
   packageGrams: 450
   unitGrams: {handful: 30, jar: 450}
+  categoryTags: ['en:sunflower-seed-butters']
 
 - id: pumpkin-seed
   en: [Pumpkin seeds, pepita]
@@ -308,6 +330,8 @@
   density: 0.55
   packageGrams: 250
   unitGrams: {handful: 30}
+  categoryTags: ['en:cucurbitacea-seeds', 'en:pumpkin-seeds']
+  swaps: sprinkling-seed
 
 - id: ground-flaxseed
   en: [Ground flaxseed, flaxseed meal, flax meal, ground flax, milled flaxseed, ground linseed, ground flax seed, flax egg]
@@ -320,6 +344,7 @@
   density: 0.47
   packageGrams: 250
   unitGrams: {handful: 30}
+  categoryTags: ['en:ground-flax-seeds']
 
 - id: flaxseed
   en: [Flaxseed, flax seed, linseed, flax]
@@ -332,6 +357,7 @@
   density: 0.71
   packageGrams: 250
   unitGrams: {handful: 30}
+  categoryTags: ['en:flax-seeds']
 
 - id: chia-seed
   en: [Chia seeds, chia]
@@ -343,6 +369,7 @@
   density: 0.7
   packageGrams: 250
   unitGrams: {handful: 30}
+  categoryTags: ['en:chia']
 
 - id: hemp-seed
   en: [Hemp seeds, hemp hearts]
@@ -355,6 +382,8 @@
   density: 0.68
   packageGrams: 250
   unitGrams: {handful: 30}
+  categoryTags: ['en:hemp-seeds']
+  swaps: sprinkling-seed
 
 - id: sesame-seed
   en: [Sesame seeds, sesame, black sesame, white sesame seed, black sesame seed]
@@ -367,6 +396,7 @@
   density: 0.61
   packageGrams: 100
   unitGrams: {handful: 30}
+  categoryTags: ['en:black-sesame', 'en:gomasio', 'en:husked-sesame-seed', 'en:toasted-sesame']
 
 - id: tahini
   en: [Tahini, tahini paste, sesame paste, tahina]
@@ -379,6 +409,7 @@
   density: 1.01
   packageGrams: 300
   unitGrams: {handful: 30, jar: 300}
+  categoryTags: ['en:tahini']
 
 - id: poppy-seed
   en: [Poppy seeds, poppyseed]
@@ -390,6 +421,7 @@
   density: 0.57
   packageGrams: 75
   unitGrams: {handful: 30}
+  categoryTags: ['en:papaver-seeds']
 
 - id: mixed-seed
   en: [Mixed seeds, seeds, seed mix]
@@ -403,3 +435,4 @@
   density: 0.59
   packageGrams: 250
   unitGrams: {handful: 30}
+  categoryTags: ['en:mixed-seeds']

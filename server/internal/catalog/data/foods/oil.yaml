@@ -8,6 +8,7 @@
   density: 0.91
   packageGrams: 690
   unitGrams: {bottle: 690}
+  categoryTags: ['en:extra-virgin-olive-oils', 'en:olive-oils', 'en:virgin-olive-oils']
 
 - id: infused-oil
   en: [Infused oil, truffle oil, garlic oil, lemon oil, basil oil]
@@ -31,6 +32,7 @@
   density: 0.92
   packageGrams: 920
   unitGrams: {bottle: 920}
+  categoryTags: ['en:vegetable-oils']
   swaps: everyday-oil
 
 - id: canola-oil
@@ -44,6 +46,7 @@
   density: 0.92
   packageGrams: 920
   unitGrams: {bottle: 920}
+  categoryTags: ['en:canola-oils', 'en:rapeseed-oils']
   swaps: everyday-oil
 
 - id: sunflower-oil
@@ -56,6 +59,7 @@
   density: 0.92
   packageGrams: 920
   unitGrams: {bottle: 920}
+  categoryTags: ['en:sunflower-oils']
 
 - id: safflower-oil
   en: [Safflower oil]
@@ -68,6 +72,7 @@
   density: 0.92
   packageGrams: 920
   unitGrams: {bottle: 920}
+  categoryTags: ['en:safflower-oils']
 
 - id: corn-oil
   en: [Corn oil]
@@ -79,6 +84,7 @@
   density: 0.92
   packageGrams: 920
   unitGrams: {bottle: 920}
+  categoryTags: ['en:corn-oils']
   swaps: neutral-oil
 
 - id: soybean-oil
@@ -92,6 +98,7 @@
   density: 0.92
   packageGrams: 920
   unitGrams: {bottle: 920}
+  categoryTags: ['en:soybean-oils']
   swaps: neutral-oil
 
 - id: peanut-oil
@@ -106,6 +113,7 @@
   density: 0.91
   packageGrams: 920
   unitGrams: {bottle: 920}
+  categoryTags: ['en:peanut-oils']
   swaps: neutral-oil
 
 - id: grapeseed-oil
@@ -118,6 +126,7 @@
   density: 0.92
   packageGrams: 690
   unitGrams: {bottle: 690}
+  categoryTags: ['en:grape-seed-oils']
 
 - id: rice-bran-oil
   en: [Rice bran oil]
@@ -130,6 +139,7 @@
   density: 0.92
   packageGrams: 460
   unitGrams: {bottle: 460}
+  categoryTags: ['en:rice-bran-oils']
   swaps: everyday-oil
 
 - id: avocado-oil
@@ -142,6 +152,7 @@
   density: 0.92
   packageGrams: 460
   unitGrams: {bottle: 460}
+  categoryTags: ['en:avocado-oils']
   swaps: neutral-oil
 
 - id: sesame-oil
@@ -155,6 +166,7 @@
   density: 0.92
   packageGrams: 230
   unitGrams: {bottle: 230}
+  categoryTags: ['en:sesame-oils']
 
 - id: chili-oil
   en: [Chili oil, chilli oil, chili crisp, chile oil, chili crunch]
@@ -182,6 +194,7 @@
   density: 0.92
   packageGrams: 230
   unitGrams: {bottle: 230}
+  categoryTags: ['en:walnut-oils']
   swaps: dressing-oil
 
 - id: hazelnut-oil
@@ -195,6 +208,7 @@
   density: 0.92
   packageGrams: 230
   unitGrams: {bottle: 230}
+  categoryTags: ['en:almond-oils', 'en:hazelnut-oils']
   swaps: dressing-oil
 
 - id: flaxseed-oil
@@ -207,6 +221,7 @@
   density: 0.92
   packageGrams: 230
   unitGrams: {bottle: 230}
+  categoryTags: ['en:hemp-oils', 'en:linseed-oils']
   swaps: dressing-oil
 
 - id: cooking-spray
@@ -221,6 +236,7 @@
   density: 0.92
   packageGrams: 170
   unitGrams: {bottle: 170, can: 170}
+  categoryTags: ['en:olive-oil-sprays']
 
 - id: coconut-oil
   en: [Coconut oil, virgin coconut oil, mct oil]
@@ -232,6 +248,7 @@
   density: 0.92
   packageGrams: 400
   unitGrams: {jar: 400}
+  categoryTags: ['en:coconut-oils', 'en:mct-oils', 'en:virgin-coconut-oils']
   swaps: solid-oil
 
 - id: palm-oil
@@ -244,6 +261,7 @@
   density: 0.91
   packageGrams: 400
   unitGrams: {jar: 400}
+  categoryTags: ['en:palm-oil-refined', 'en:palm-oils']
   swaps: neutral-oil
 
 - id: cocoa-butter
@@ -256,6 +274,7 @@
   density: 0.92
   packageGrams: 200
   unitGrams: {jar: 400}
+  categoryTags: ['en:cocoa-butter']
   swaps: cocoa-butter
 
 - id: margarine
@@ -269,6 +288,7 @@
   density: 0.96
   packageGrams: 450
   unitGrams: {stick: 113}
+  categoryTags: ['en:30-40-fat-lightly-salted-vegetable-fat', 'en:30-40-fat-unsalted-vegetable-fat', 'en:30-40-fat-unsalted-vegetable-fat-high-in-omega-3', 'en:30-40-lightly-salted-vegetable-fat-with-plant-sterols-esters', 'en:50-63-fat-lightly-salted-vegetable-fat', 'en:50-63-lightly-salted-vegetable-fat-high-in-omega-3', 'en:50-63-unsalted-vegetable-fat', 'en:50-63-unsalted-vegetable-fat-high-in-omega-3', 'en:50-63-unsalted-vegetable-fat-with-plant-sterols-esters', 'en:60-unsalted-vegetable-fat-with-sunflowerseed', 'en:70-unsalted-vegetable-fat', 'en:80-salted-vegetable-fat', 'en:80-unsalted-vegetable-fat', 'en:margarines']
 
 - id: vegetable-shortening
   en: [Vegetable shortening, shortening, crisco, vegetable fat, vegetable suet]
@@ -282,6 +302,7 @@
   density: 0.87
   packageGrams: 450
   unitGrams: {stick: 113}
+  categoryTags: ['en:solid-vegetable-fat-for-frying']
   swaps: animal-fat
 
 - id: lard
@@ -295,6 +316,7 @@
   density: 0.87
   packageGrams: 300
   unitGrams: {jar: 300}
+  categoryTags: ['en:lards', 'en:pork-fat']
   swaps: animal-fat
 
 - id: duck-fat
@@ -308,6 +330,7 @@
   density: 0.87
   packageGrams: 300
   unitGrams: {jar: 300}
+  categoryTags: ['en:duck-fat']
   swaps: animal-fat
 
 - id: goose-fat
@@ -321,6 +344,7 @@
   density: 0.87
   packageGrams: 300
   unitGrams: {jar: 300}
+  categoryTags: ['en:goose-fats']
 
 - id: chicken-fat
   en: [Chicken fat, schmaltz]
@@ -333,6 +357,7 @@
   density: 0.87
   packageGrams: 300
   unitGrams: {jar: 300}
+  categoryTags: ['en:chicken-fat']
 
 - id: beef-tallow
   en: [Beef tallow, tallow, suet, beef dripping, dripping, beef suet]

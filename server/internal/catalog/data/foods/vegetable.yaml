@@ -10,6 +10,7 @@
   packageGrams: 500
   pieceGrams: 135
   unitGrams: {slice: 20}
+  categoryTags: ['en:tomatoes']
 
 - id: cherry-tomato
   en: [Cherry tomatoes, grape tomato, cocktail tomato, baby plum tomato, baby tomato]
@@ -21,6 +22,7 @@
   density: 0.63
   packageGrams: 300
   pieceGrams: 17
+  categoryTags: ['en:cherry-tomatoes']
 
 - id: green-tomato
   en: [Green tomatoes]
@@ -32,6 +34,7 @@
   density: 0.76
   packageGrams: 500
   pieceGrams: 135
+  categoryTags: ['en:green-tomatoes']
 
 - id: tomatillo
   en: [Tomatillos, husk tomato]
@@ -56,6 +59,7 @@
   density: 1.01
   packageGrams: 400
   unitGrams: {can: 400}
+  categoryTags: ['en:canned-cherry-tomatoes', 'en:canned-tomatoes', 'en:peeled-tomatoes', 'en:tomato-pulps', 'en:whole-peeled-tomatoes-in-tomato-juice']
 
 - id: passata
   en: [Passata, tomato puree, strained tomatoes, tomato sauce, tomato passata]
@@ -68,6 +72,7 @@
   density: 1.06
   packageGrams: 500
   unitGrams: {can: 400, jar: 690, bottle: 690}
+  categoryTags: ['en:strained-tomatoes', 'en:tomato-purees']
 
 - id: tomato-paste
   en: [Tomato paste, tomato concentrate, double concentrate tomato paste]
@@ -80,6 +85,7 @@
   density: 1.12
   packageGrams: 170
   unitGrams: {can: 170}
+  categoryTags: ['en:double-concentrate-tomato-paste', 'en:tomato-pastes']
 
 - id: sun-dried-tomato
   en: [Sun-dried tomatoes, sundried tomato, dried tomato, semi-dried tomato, sun-blushed tomato]
@@ -92,6 +98,7 @@
   packageGrams: 200
   pieceGrams: 4
   unitGrams: {can: 400, jar: 280}
+  categoryTags: ['en:dried-tomato-in-oil', 'en:dried-tomatoes']
   swaps: sun-dried-tomato
 
 - id: potato
@@ -106,6 +113,7 @@
   packageGrams: 1500
   pieceGrams: 284
   unitGrams: {bag: 2270}
+  categoryTags: ['en:potatoes']
 
 - id: new-potato
   en: [New potatoes, baby potato, fingerling potato, creamer potato]
@@ -119,6 +127,7 @@
   packageGrams: 750
   pieceGrams: 45
   unitGrams: {bag: 750}
+  categoryTags: ['en:charlotte-potatoes', 'en:new-potatoes']
 
 - id: sweet-potato
   en: [Sweet potatoes, yam, garnet yam, kumara]
@@ -131,6 +140,7 @@
   packageGrams: 1000
   pieceGrams: 181
   unitGrams: {bag: 2270}
+  categoryTags: ['en:fresh-sweet-potatoes', 'en:sweet-potatoes']
 
 - id: white-yam
   en: [White yam, african yam, ube, purple yam, true yam]
@@ -143,6 +153,7 @@
   packageGrams: 1000
   pieceGrams: 900
   unitGrams: {bag: 2270}
+  categoryTags: ['en:yam-potatoes']
 
 - id: cassava
   en: [Cassava, yuca, manioc]
@@ -155,6 +166,7 @@
   packageGrams: 800
   pieceGrams: 486
   unitGrams: {bag: 2270}
+  categoryTags: ['en:cassava-roots']
 
 - id: taro
   en: [Taro, taro root, eddo, dasheen, malanga]
@@ -167,6 +179,7 @@
   packageGrams: 500
   pieceGrams: 250
   unitGrams: {bag: 2270}
+  categoryTags: ['en:fresh-taro-tubers']
 
 - id: jerusalem-artichoke
   en: [Jerusalem artichokes, sunchoke]
@@ -179,6 +192,7 @@
   packageGrams: 500
   pieceGrams: 70
   unitGrams: {bag: 2270}
+  categoryTags: ['en:jerusalem-artichoke']
 
 - id: instant-mashed-potato
   en: [Instant mashed potatoes, potato flakes, instant potato]
@@ -191,6 +205,7 @@
   density: 0.25
   packageGrams: 375
   unitGrams: {bag: 375}
+  categoryTags: ['en:dehydrated-potato-flakes-with-milk', 'en:instant-mashed-potatoes', 'en:potato-flakes']
 
 - id: potato-chip
   en: [Potato chips, chips, crisps, kettle chips, potato crisps, pringles, salt and vinegar chips, barbecue chips]
@@ -203,6 +218,7 @@
   density: 0.12
   packageGrams: 200
   unitGrams: {bag: 200, handful: 28}
+  categoryTags: ['en:chips-and-fries', 'en:crisps', 'en:old-fashioned-style-potato-crisps', 'en:potato-crisps']
 
 - id: vegetable-chip
   en: [Vegetable chips, veggie chips, plantain chips, sweet potato chips, veggie straws, kale chips]
@@ -216,6 +232,7 @@
   density: 0.12
   packageGrams: 125
   unitGrams: {bag: 125}
+  categoryTags: ['en:vegetable-crisps']
 
 - id: carrot
   en: [Carrots, rainbow carrot, chantenay carrot]
@@ -228,6 +245,7 @@
   packageGrams: 1000
   pieceGrams: 69
   unitGrams: {bunch: 600, bag: 1000}
+  categoryTags: ['en:carrots']
 
 - id: baby-carrot
   en: [Baby carrots, baby-cut carrot, carrot sticks]
@@ -251,6 +269,7 @@
   density: 0.56
   packageGrams: 500
   pieceGrams: 150
+  categoryTags: ['en:parsnip']
 
 - id: turnip
   en: [Turnips, white turnip]
@@ -262,6 +281,7 @@
   density: 0.55
   packageGrams: 500
   pieceGrams: 151
+  categoryTags: ['en:turnip']
 
 - id: rutabaga
   en: [Rutabaga, yellow turnip, swede]
@@ -274,6 +294,7 @@
   density: 0.59
   packageGrams: 700
   pieceGrams: 454
+  categoryTags: ['en:rutabaga']
 
 - id: beet
   en: [Beets, beetroot, red beet, golden beet, chioggia beet]
@@ -287,6 +308,7 @@
   packageGrams: 500
   pieceGrams: 120
   unitGrams: {bunch: 500}
+  categoryTags: ['en:beetroot', 'en:raw-beetroot']
 
 - id: celery-root
   en: [Celery root, celeriac]
@@ -300,6 +322,7 @@
   packageGrams: 700
   pieceGrams: 700
   unitGrams: {head: 700}
+  categoryTags: ['en:celeriac']
 
 - id: radish
   en: [Radishes, red radish, breakfast radish, watermelon radish]
@@ -312,6 +335,7 @@
   packageGrams: 250
   pieceGrams: 10
   unitGrams: {bunch: 250}
+  categoryTags: ['en:radishes']
 
 - id: daikon
   en: [Daikon, daikon radish, white radish, mooli, korean radish]
@@ -324,6 +348,7 @@
   density: 0.49
   packageGrams: 500
   pieceGrams: 428
+  categoryTags: ['en:daikon-radishes']
 
 - id: black-radish
   en: [Black radish]
@@ -335,6 +360,7 @@
   density: 0.49
   packageGrams: 500
   pieceGrams: 350
+  categoryTags: ['en:black-radishes']
 
 - id: kohlrabi
   en: [Kohlrabi]
@@ -346,6 +372,7 @@
   density: 0.57
   packageGrams: 500
   pieceGrams: 300
+  categoryTags: ['en:kohlrabi']
 
 - id: salsify
   en: [Salsify, scorzonera]
@@ -357,6 +384,7 @@
   density: 0.56
   packageGrams: 500
   pieceGrams: 100
+  categoryTags: ['en:salsifis']
 
 - id: jicama
   en: [Jicama, yam bean]
@@ -393,6 +421,7 @@
   packageGrams: 1000
   pieceGrams: 122
   unitGrams: {slice: 14, bag: 1360}
+  categoryTags: ['en:onions']
 
 - id: red-onion
   en: [Red onions, purple onion]
@@ -405,6 +434,7 @@
   packageGrams: 500
   pieceGrams: 122
   unitGrams: {slice: 14}
+  categoryTags: ['en:red-onions']
 
 - id: pearl-onion
   en: [Pearl onions, baby onion, cipollini onion, button onion, boiling onion]
@@ -430,6 +460,7 @@
   packageGrams: 110
   pieceGrams: 16
   unitGrams: {bunch: 110, stalk: 15, sprig: 15}
+  categoryTags: ['en:scallions']
 
 - id: shallot
   en: [Shallots, banana shallot, echalion, eschalot]
@@ -441,6 +472,7 @@
   density: 0.68
   packageGrams: 250
   pieceGrams: 35
+  categoryTags: ['en:shallots']
 
 - id: garlic
   en: [Garlic, garlic clove, garlic bulb, black garlic, green garlic]
@@ -453,6 +485,7 @@
   packageGrams: 60
   pieceGrams: 4
   unitGrams: {clove: 3.5, head: 55, jar: 200}
+  categoryTags: ['en:fresh-garlics', 'en:garlics', 'en:garlics-and-their-products', 'en:green-garlic']
 
 - id: leek
   en: [Leeks, baby leek]
@@ -465,6 +498,7 @@
   packageGrams: 600
   pieceGrams: 202
   unitGrams: {stalk: 200, bunch: 600}
+  categoryTags: ['en:leeks']
 
 - id: lettuce
   en: [Lettuce, green leaf lettuce, red leaf lettuce, leaf lettuce, butter lettuce, butterhead lettuce, boston lettuce, bibb lettuce, oak leaf lettuce]
@@ -478,6 +512,7 @@
   packageGrams: 360
   pieceGrams: 360
   unitGrams: {handful: 25, bag: 150, head: 360, leaf: 15}
+  categoryTags: ['en:lettuces']
 
 - id: romaine-lettuce
   en: [Romaine lettuce, romaine, romaine heart, cos lettuce, cos, little gem, little gem lettuce, gem lettuce]
@@ -490,6 +525,7 @@
   packageGrams: 400
   pieceGrams: 400
   unitGrams: {handful: 25, bag: 150, head: 500, leaf: 15}
+  categoryTags: ['en:romaine-lettuce']
 
 - id: iceberg-lettuce
   en: [Iceberg lettuce, iceberg]
@@ -502,6 +538,7 @@
   packageGrams: 560
   pieceGrams: 560
   unitGrams: {handful: 25, bag: 150, head: 560, leaf: 12}
+  categoryTags: ['en:iceberg-lettuce']
 
 - id: salad-greens
   en: [Salad greens, mixed greens, spring mix, mesclun, salad mix, salad, salad leaves, mixed salad, mixed leaves, baby greens, bagged salad, green salad, greens, salad kit]
@@ -514,6 +551,7 @@
   density: 0.15
   packageGrams: 150
   unitGrams: {handful: 25, bag: 150}
+  categoryTags: ['en:mesclun']
 
 - id: arugula
   en: [Arugula, rocket, wild rocket, rocket leaves, rucola]
@@ -526,6 +564,7 @@
   density: 0.09
   packageGrams: 150
   unitGrams: {handful: 25, bag: 150, bunch: 125}
+  categoryTags: ['en:rocket']
 
 - id: lambs-lettuce
   en: [Lamb’s lettuce, mache, corn salad greens]
@@ -537,6 +576,7 @@
   density: 0.24
   packageGrams: 150
   unitGrams: {handful: 25, bag: 150}
+  categoryTags: ['en:corn-salad']
 
 - id: watercress
   en: [Watercress]
@@ -548,6 +588,7 @@
   density: 0.14
   packageGrams: 100
   unitGrams: {handful: 25, bag: 150, bunch: 120, sprig: 2.5}
+  categoryTags: ['en:watercress']
 
 - id: microgreen
   en: [Microgreens, garden cress, cress, pea shoots, mustard cress]
@@ -560,6 +601,7 @@
   density: 0.21
   packageGrams: 50
   unitGrams: {handful: 25, bag: 150}
+  categoryTags: ['en:garden-cress']
 
 - id: belgian-endive
   en: [Belgian endive, endive, witloof, chicory]
@@ -573,6 +615,7 @@
   packageGrams: 500
   pieceGrams: 120
   unitGrams: {handful: 25, bag: 150, head: 120, leaf: 8}
+  categoryTags: ['en:belgian-endives']
 
 - id: frisee
   en: [Frisée, curly endive, frisee lettuce]
@@ -585,6 +628,7 @@
   packageGrams: 400
   pieceGrams: 400
   unitGrams: {handful: 25, bag: 150, head: 400}
+  categoryTags: ['en:curly-endives']
 
 - id: escarole
   en: [Escarole]
@@ -597,6 +641,7 @@
   packageGrams: 500
   pieceGrams: 500
   unitGrams: {handful: 25, bag: 150, head: 500}
+  categoryTags: ['en:endives']
 
 - id: radicchio
   en: [Radicchio, red chicory, treviso]
@@ -609,6 +654,7 @@
   packageGrams: 250
   pieceGrams: 250
   unitGrams: {handful: 25, bag: 150, head: 250, leaf: 8}
+  categoryTags: ['en:red-endives']
 
 - id: alfalfa-sprout
   en: [Alfalfa sprouts, alfalfa, broccoli sprouts, radish sprouts]
@@ -620,6 +666,7 @@
   density: 0.14
   packageGrams: 110
   unitGrams: {handful: 25, bag: 150}
+  categoryTags: ['en:alfalfa-sprouts', 'en:sprouted-alfalfa-seeds']
 
 - id: bean-sprout
   en: [Bean sprouts, beansprout, mung bean sprouts, soybean sprouts]
@@ -631,6 +678,7 @@
   density: 0.44
   packageGrams: 300
   unitGrams: {handful: 25, bag: 300}
+  categoryTags: ['en:sprouted-mung-beans']
 
 - id: spinach
   en: [Spinach, spinach leaves, leaf spinach]
@@ -642,6 +690,7 @@
   density: 0.13
   packageGrams: 300
   unitGrams: {handful: 30, bag: 280, bunch: 340, leaf: 10}
+  categoryTags: ['en:fresh-spinachs', 'en:spinachs']
 
 - id: baby-spinach
   en: [Baby spinach, baby spinach leaves, baby leaf spinach]
@@ -653,6 +702,7 @@
   density: 0.13
   packageGrams: 150
   unitGrams: {handful: 30, bag: 150, bunch: 300}
+  categoryTags: ['en:spinach-young-leaves']
 
 - id: kale
   en: [Kale, curly kale, lacinato kale, tuscan kale, cavolo nero, dinosaur kale, baby kale]
@@ -664,6 +714,7 @@
   density: 0.28
   packageGrams: 300
   unitGrams: {handful: 30, bag: 280, bunch: 300, leaf: 20}
+  categoryTags: ['en:curly-kale']
 
 - id: swiss-chard
   en: [Swiss chard, chard, rainbow chard, silverbeet, beet greens]
@@ -675,6 +726,7 @@
   density: 0.15
   packageGrams: 400
   unitGrams: {handful: 30, bag: 280, bunch: 300, leaf: 48, stalk: 48}
+  categoryTags: ['en:chards']
 
 - id: collard-greens
   en: [Collard greens, collard, spring greens, mustard greens, turnip greens, leafy greens]
@@ -687,6 +739,7 @@
   density: 0.15
   packageGrams: 300
   unitGrams: {handful: 30, bag: 280, bunch: 300, leaf: 30}
+  categoryTags: ['en:collard-greens', 'en:mustard-greens']
 
 - id: bok-choy
   en: [Bok choy, pak choi, baby bok choy, choy sum, tatsoi]
@@ -700,6 +753,7 @@
   packageGrams: 300
   pieceGrams: 150
   unitGrams: {handful: 30, bag: 280, bunch: 300, head: 300}
+  categoryTags: ['en:bok-choy']
 
 - id: sorrel
   en: [Sorrel]
@@ -711,6 +765,7 @@
   density: 0.56
   packageGrams: 100
   unitGrams: {handful: 30, bag: 280, bunch: 100}
+  categoryTags: ['en:fresh-sorrel', 'en:sorrel']
 
 - id: dandelion-greens
   en: [Dandelion greens, dandelion]
@@ -733,6 +788,7 @@
   density: 0.5
   packageGrams: 100
   unitGrams: {handful: 30, bag: 280, bunch: 300}
+  categoryTags: ['en:glasswort']
 
 - id: cabbage
   en: [Cabbage, green cabbage, white cabbage, pointed cabbage, sweetheart cabbage, hispi cabbage]
@@ -745,6 +801,7 @@
   packageGrams: 900
   pieceGrams: 1100
   unitGrams: {head: 1100, leaf: 23}
+  categoryTags: ['en:cabbages']
 
 - id: savoy-cabbage
   en: [Savoy cabbage]
@@ -769,6 +826,7 @@
   packageGrams: 900
   pieceGrams: 1000
   unitGrams: {head: 1000, leaf: 23}
+  categoryTags: ['en:red-cabbage']
 
 - id: napa-cabbage
   en: [Napa cabbage, chinese cabbage, chinese leaf, wombok]
@@ -782,6 +840,7 @@
   packageGrams: 900
   pieceGrams: 900
   unitGrams: {head: 900, leaf: 30}
+  categoryTags: ['en:chinese-cabbage']
 
 - id: coleslaw-mix
   en: [Coleslaw mix, slaw mix, broccoli slaw]
@@ -806,6 +865,7 @@
   packageGrams: 500
   pieceGrams: 21
   unitGrams: {bag: 500}
+  categoryTags: ['en:brussels-sprouts']
 
 - id: broccoli
   en: [Broccoli, broccoli floret, broccoli crown, calabrese]
@@ -818,6 +878,7 @@
   packageGrams: 450
   pieceGrams: 450
   unitGrams: {head: 450, bunch: 600, stalk: 150}
+  categoryTags: ['en:broccoli']
 
 - id: broccolini
   en: [Broccolini, tenderstem broccoli, tenderstem, sprouting broccoli, purple sprouting broccoli, broccoli rabe, rapini, chinese broccoli, gai lan]
@@ -844,6 +905,7 @@
   packageGrams: 850
   pieceGrams: 850
   unitGrams: {head: 850}
+  categoryTags: ['en:cauliflowers']
 
 - id: romanesco
   en: [Romanesco, romanesco broccoli, romanesco cauliflower]
@@ -856,6 +918,7 @@
   packageGrams: 700
   pieceGrams: 700
   unitGrams: {head: 700}
+  categoryTags: ['en:romanesco']
 
 - id: bell-pepper
   en: [Bell peppers, sweet pepper, capsicum, mixed peppers, mini pepper, mini sweet pepper, romano pepper, pointed pepper]
@@ -867,6 +930,7 @@
   density: 0.63
   packageGrams: 450
   pieceGrams: 145
+  categoryTags: ['en:sweet-peppers']
 
 - id: red-bell-pepper
   en: [Red bell peppers, red pepper, sweet red pepper, red capsicum]
@@ -879,6 +943,7 @@
   density: 0.63
   packageGrams: 300
   pieceGrams: 145
+  categoryTags: ['en:red-bell-peppers', 'en:red-peppers']
 
 - id: green-bell-pepper
   en: [Green bell peppers, green pepper, green capsicum]
@@ -891,6 +956,7 @@
   density: 0.63
   packageGrams: 300
   pieceGrams: 145
+  categoryTags: ['en:green-peppers', 'en:green-sweet-peppers']
 
 - id: yellow-bell-pepper
   en: [Yellow bell peppers, yellow pepper, orange bell pepper, orange pepper]
@@ -903,6 +969,7 @@
   density: 0.63
   packageGrams: 300
   pieceGrams: 145
+  categoryTags: ['en:yellow-sweet-peppers']
 
 - id: chili-pepper
   en: [Chili peppers, chile, chilli, chili, chile pepper, chilli pepper, hot pepper, red chili, red chilli, red chile, green chili, green chilli, green chile, red chili pepper, green chili pepper, green chile pepper, thai chili, thai chile, bird’s eye chilli, bird’s eye chili, serrano, serrano pepper, serrano chile, fresno chile, habanero, habanero pepper, scotch bonnet, scotch bonnet pepper]
@@ -926,6 +993,7 @@
   density: 0.38
   packageGrams: 100
   pieceGrams: 15
+  categoryTags: ['en:jalapenos']
 
 - id: poblano-pepper
   en: [Poblano peppers, poblano, poblano chile, anaheim pepper, anaheim chile, banana pepper, cubanelle pepper, hatch chile]
@@ -961,6 +1029,7 @@
   packageGrams: 310
   pieceGrams: 310
   unitGrams: {slice: 7}
+  categoryTags: ['en:cucumbers']
 
 - id: mini-cucumber
   en: [Mini cucumbers, persian cucumber, baby cucumber, lebanese cucumber, kirby cucumber, pickling cucumber]
@@ -984,6 +1053,7 @@
   density: 0.52
   packageGrams: 600
   pieceGrams: 206
+  categoryTags: ['en:zucchini']
 
 - id: yellow-squash
   en: [Yellow squash, summer squash, crookneck squash, pattypan squash]
@@ -996,6 +1066,7 @@
   density: 0.48
   packageGrams: 450
   pieceGrams: 206
+  categoryTags: ['en:pattypan-squash']
 
 - id: eggplant
   en: [Eggplant, aubergine, japanese eggplant, brinjal, chinese eggplant]
@@ -1008,6 +1079,7 @@
   density: 0.35
   packageGrams: 450
   pieceGrams: 400
+  categoryTags: ['en:aubergines']
 
 - id: okra
   en: [Okra, bhindi]
@@ -1019,6 +1091,7 @@
   density: 0.42
   packageGrams: 250
   pieceGrams: 12
+  categoryTags: ['en:okra-cooked-without-salt', 'en:okras']
 
 - id: chayote
   en: [Chayote, christophine, mirliton]
@@ -1056,6 +1129,7 @@
   packageGrams: 1000
   pieceGrams: 250
   unitGrams: {ear: 250}
+  categoryTags: ['en:corn-on-the-cob', 'en:fresh-corn']
 
 - id: baby-corn
   en: [Baby corn, baby sweetcorn]
@@ -1079,6 +1153,7 @@
   density: 0.59
   packageGrams: 1200
   pieceGrams: 1200
+  categoryTags: ['en:butternut-squashes', 'en:squash']
 
 - id: pumpkin
   en: [Pumpkin, pie pumpkin, sugar pumpkin]
@@ -1090,6 +1165,7 @@
   density: 0.49
   packageGrams: 2000
   pieceGrams: 2000
+  categoryTags: ['en:pumpkins']
 
 - id: red-kuri-squash
   en: [Red kuri squash, kabocha, kabocha squash, hokkaido squash, onion squash]
@@ -1101,6 +1177,7 @@
   density: 0.49
   packageGrams: 1200
   pieceGrams: 1200
+  categoryTags: ['en:kabocha-squashes', 'en:red-kuri-squash']
 
 - id: acorn-squash
   en: [Acorn squash, delicata squash]
@@ -1123,6 +1200,7 @@
   density: 0.43
   packageGrams: 1200
   pieceGrams: 1300
+  categoryTags: ['en:spaghetti-squash-pulp', 'en:spaghetti-squashes']
 
 - id: celery
   en: [Celery, celery stalk, celery rib, celery stick, celery heart, celery leaves]
@@ -1135,6 +1213,7 @@
   packageGrams: 450
   pieceGrams: 45
   unitGrams: {stalk: 45, stick: 45, head: 550, bunch: 550}
+  categoryTags: ['en:celery']
 
 - id: fennel
   en: [Fennel, fennel bulb, fennel frond]
@@ -1147,6 +1226,7 @@
   packageGrams: 450
   pieceGrams: 320
   unitGrams: {head: 320}
+  categoryTags: ['en:fennel']
 
 - id: asparagus
   en: [Asparagus, asparagus spear, asparagus tips, green asparagus]
@@ -1159,6 +1239,7 @@
   packageGrams: 450
   pieceGrams: 25
   unitGrams: {bunch: 450, stalk: 25}
+  categoryTags: ['en:green-asparagus']
 
 - id: white-asparagus
   en: [White asparagus]
@@ -1171,6 +1252,7 @@
   packageGrams: 450
   pieceGrams: 45
   unitGrams: {bunch: 500, stalk: 45}
+  categoryTags: ['en:white-asparagus']
 
 - id: artichoke
   en: [Artichokes, globe artichoke, baby artichoke]
@@ -1183,6 +1265,7 @@
   packageGrams: 640
   pieceGrams: 320
   unitGrams: {head: 320}
+  categoryTags: ['en:artichokes']
 
 - id: fiddlehead
   en: [Fiddleheads, fiddlehead fern]
@@ -1206,6 +1289,7 @@
   packageGrams: 400
   pieceGrams: 6
   unitGrams: {handful: 60, bag: 340}
+  categoryTags: ['en:green-beans']
 
 - id: wax-bean
   en: [Wax beans, yellow bean]
@@ -1228,6 +1312,7 @@
   density: 0.42
   packageGrams: 400
   unitGrams: {handful: 60}
+  categoryTags: ['en:flat-beans']
 
 - id: snow-pea
   en: [Snow peas, mangetout, mange tout, pea pod]
@@ -1241,6 +1326,7 @@
   packageGrams: 200
   pieceGrams: 3.5
   unitGrams: {handful: 60}
+  categoryTags: ['en:snow-peas']
 
 - id: sugar-snap-pea
   en: [Sugar snap peas, snap pea, sugar snap]
@@ -1264,6 +1350,7 @@
   density: 0.61
   packageGrams: 400
   unitGrams: {handful: 60}
+  categoryTags: ['en:fresh-green-peas']
 
 - id: mushroom
   en: [Mushrooms, button mushroom, white mushroom, cremini mushroom, cremini, crimini mushroom, baby bella mushroom, baby bella, brown mushroom, chestnut mushroom, closed cup mushroom, mixed mushrooms]
@@ -1277,6 +1364,7 @@
   packageGrams: 250
   pieceGrams: 19
   unitGrams: {handful: 50, can: 200}
+  categoryTags: ['en:chestnut-mushrooms', 'en:cremini', 'en:mushrooms']
 
 - id: portobello-mushroom
   en: [Portobello mushrooms, portobello, portabella mushroom, flat mushroom, field mushroom, portobello cap]
@@ -1290,6 +1378,7 @@
   packageGrams: 250
   pieceGrams: 85
   unitGrams: {handful: 50}
+  categoryTags: ['en:field-mushrooms']
 
 - id: shiitake-mushroom
   en: [Shiitake mushrooms, shiitake]
@@ -1303,6 +1392,7 @@
   packageGrams: 150
   pieceGrams: 19
   unitGrams: {handful: 50}
+  categoryTags: ['en:shiitake-mushrooms']
 
 - id: oyster-mushroom
   en: [Oyster mushrooms, king oyster mushroom, enoki, enoki mushroom, maitake, maitake mushroom, shimeji, king trumpet mushroom]
@@ -1316,6 +1406,7 @@
   packageGrams: 150
   pieceGrams: 20
   unitGrams: {handful: 50}
+  categoryTags: ['en:king-trumpet-mushrooms', 'en:oyster-mushrooms']
 
 - id: wild-mushroom
   en: [Wild mushrooms, chanterelle, chanterelle mushroom, girolle, cep, fresh porcini]
@@ -1329,6 +1420,7 @@
   packageGrams: 200
   pieceGrams: 15
   unitGrams: {handful: 50}
+  categoryTags: ['en:chanterelles', 'en:porcini-mushrooms']
 
 - id: morel
   en: [Morels, morel mushroom]
@@ -1341,6 +1433,7 @@
   packageGrams: 100
   pieceGrams: 13
   unitGrams: {handful: 50}
+  categoryTags: ['en:morel']
   swaps: morel
 
 - id: dried-mushroom
@@ -1355,6 +1448,7 @@
   packageGrams: 30
   pieceGrams: 4
   unitGrams: {handful: 10}
+  categoryTags: ['en:dried-mushrooms', 'en:dried-shiitake-mushrooms']
 
 - id: truffle
   en: [Truffle, black truffle, white truffle]
@@ -1368,6 +1462,7 @@
   packageGrams: 25
   pieceGrams: 25
   unitGrams: {handful: 50}
+  categoryTags: ['en:truffles']
 
 - id: frozen-pea
   en: [Frozen peas, peas, green peas, garden peas, petits pois, sweet peas, baby peas]
@@ -1379,6 +1474,7 @@
   density: 0.57
   packageGrams: 500
   unitGrams: {bag: 500, handful: 60}
+  categoryTags: ['en:green-peas', 'en:peas']
 
 - id: frozen-mixed-vegetable
   en: [Frozen mixed vegetables, mixed vegetables, frozen vegetables, frozen veg, mixed veg, vegetable medley, frozen veggies]
@@ -1386,10 +1482,11 @@
   family: frozen-vegetable
   aisle: frozen
   illustration: broccoli
-  agribalyse: {code: '20271', agriculture: 0.17, processing: 0.0916, packaging: 0.157, transport: 0.225, retail: 0.0664}
+  agribalyse: {code: '20101', agriculture: 0.949, processing: 0.102, packaging: 0.12, transport: 0.224, retail: 0.0664}
   density: 0.77
   packageGrams: 500
   unitGrams: {bag: 500, handful: 60}
+  categoryTags: ['en:frozen-mixed-vegetables', 'en:frozen-vegetables', 'en:mixed-vegetables']
 
 - id: stir-fry-vegetable
   en: [Stir-fry vegetables, stir-fry mix, stir-fry veg, wok vegetables]
@@ -1401,6 +1498,7 @@
   density: 0.77
   packageGrams: 500
   unitGrams: {bag: 500, handful: 60}
+  categoryTags: ['en:frozen-pan-fried-asian-style-vegetables', 'en:frozen-pan-fried-mediterranean-style-grilled-vegetables', 'en:frozen-pan-fried-vegetables-with-mushrooms-country-style', 'en:frozen-pan-fried-vegetables-without-mushrooms']
 
 - id: frozen-spinach
   en: [Frozen spinach, frozen chopped spinach]
@@ -1412,6 +1510,7 @@
   density: 0.66
   packageGrams: 500
   unitGrams: {bag: 500, handful: 60}
+  categoryTags: ['en:frozen-spinachs']
 
 - id: frozen-broccoli
   en: [Frozen broccoli]
@@ -1423,6 +1522,7 @@
   density: 0.66
   packageGrams: 500
   unitGrams: {bag: 500, handful: 60}
+  categoryTags: ['en:frozen-broccolis']
 
 - id: frozen-cauliflower
   en: [Frozen cauliflower]
@@ -1434,6 +1534,7 @@
   density: 0.56
   packageGrams: 500
   unitGrams: {bag: 500, handful: 60}
+  categoryTags: ['en:frozen-cauliflower-florets']
 
 - id: frozen-green-bean
   en: [Frozen green beans]
@@ -1445,6 +1546,7 @@
   density: 0.51
   packageGrams: 500
   unitGrams: {bag: 500, handful: 60}
+  categoryTags: ['en:frozen-green-beans']
 
 - id: frozen-corn
   en: [Frozen corn, frozen sweetcorn, frozen corn kernels]
@@ -1457,6 +1559,7 @@
   density: 0.57
   packageGrams: 500
   unitGrams: {bag: 500, handful: 60}
+  categoryTags: ['en:frozen-corn']
 
 - id: peas-and-carrot
   en: [Peas and carrots]
@@ -1468,6 +1571,7 @@
   density: 0.59
   packageGrams: 500
   unitGrams: {bag: 500, handful: 60, can: 400}
+  categoryTags: ['en:frozen-peas-and-carrots']
 
 - id: vegetable
   en: [Vegetables, veggies, veg, soup vegetables, root vegetables, crudités, mirepoix, soffritto, seasonal vegetables, roasting vegetables]
@@ -1480,6 +1584,7 @@
   density: 0.77
   packageGrams: 1000
   unitGrams: {bag: 500, handful: 60}
+  categoryTags: ['en:fresh-vegetables', 'en:root-vegetables', 'en:vegetables']
 
 - id: canned-corn
   en: [Canned corn, corn, sweetcorn, sweet corn, corn kernels, whole kernel corn, creamed corn, cream-style corn]
@@ -1492,6 +1597,7 @@
   density: 0.69
   packageGrams: 340
   unitGrams: {can: 340, jar: 340, ear: 250}
+  categoryTags: ['en:canned-corn', 'en:canned-sweet-corn', 'en:sweet-corn']
 
 - id: hominy
   en: [Hominy, pozole corn]
@@ -1516,6 +1622,33 @@
   density: 0.57
   packageGrams: 400
   unitGrams: {can: 400, jar: 340}
+  categoryTags: ['en:canned-green-beans']
+
+- id: canned-spinach
+  en: [Canned spinach]
+  gb: [Tinned spinach]
+  fr: [Épinards en conserve]
+  family: canned-vegetable
+  aisle: pantry
+  illustration: canned-food
+  agribalyse: {code: '20060', agriculture: 0.07741, processing: 0.1332, packaging: 0.2803, transport: 0.2497, retail: 0.01646}
+  density: 0.91
+  packageGrams: 400
+  unitGrams: {can: 400, jar: 340}
+  categoryTags: ['en:canned-spinachs']
+
+- id: canned-asparagus
+  en: [Canned asparagus]
+  gb: [Tinned asparagus]
+  fr: [Asperges en conserve, asperges en bocal]
+  family: canned-vegetable
+  aisle: pantry
+  illustration: canned-food
+  agribalyse: {code: '20076', agriculture: 0.5506, processing: 0.2106, packaging: 0.2812, transport: 0.2712, retail: 0.01631}
+  density: 1.02
+  packageGrams: 400
+  unitGrams: {can: 400, jar: 340}
+  categoryTags: ['en:canned-asparagus']
 
 - id: canned-pea
   en: [Canned peas, mushy peas]
@@ -1528,6 +1661,7 @@
   density: 0.74
   packageGrams: 400
   unitGrams: {can: 400, jar: 340}
+  categoryTags: ['en:canned-peas']
 
 - id: canned-carrot
   en: [Canned carrots]
@@ -1540,6 +1674,7 @@
   density: 0.62
   packageGrams: 400
   unitGrams: {can: 400, jar: 340}
+  categoryTags: ['en:canned-carrots']
 
 - id: canned-mixed-vegetable
   en: [Canned mixed vegetables, canned vegetables]
@@ -1552,6 +1687,7 @@
   density: 0.69
   packageGrams: 400
   unitGrams: {can: 400, jar: 340}
+  categoryTags: ['en:canned-brussels-sprouts', 'en:canned-celery-stalks', 'en:canned-diced-mixed-vegetables', 'en:canned-peas-and-carrots', 'en:canned-vegetables', 'en:vegetables-macedoines']
 
 - id: artichoke-heart
   en: [Artichoke hearts, marinated artichoke, canned artichoke, artichoke bottom]
@@ -1564,6 +1700,7 @@
   packageGrams: 400
   pieceGrams: 30
   unitGrams: {can: 400, jar: 340}
+  categoryTags: ['en:artichoke-hearts', 'en:canned-artichokes']
 
 - id: hearts-of-palm
   en: [Hearts of palm, palm heart]
@@ -1576,6 +1713,7 @@
   packageGrams: 400
   pieceGrams: 33
   unitGrams: {can: 400, jar: 340}
+  categoryTags: ['en:canned-palm-hearts', 'en:hearts-of-palm']
 
 - id: bamboo-shoot
   en: [Bamboo shoots]
@@ -1587,6 +1725,7 @@
   density: 0.55
   packageGrams: 225
   unitGrams: {can: 225, jar: 340}
+  categoryTags: ['en:bamboo-shoots']
 
 - id: water-chestnut
   en: [Water chestnuts]
@@ -1612,6 +1751,7 @@
   packageGrams: 340
   pieceGrams: 80
   unitGrams: {can: 400, jar: 340}
+  categoryTags: ['en:canned-sweet-red-peppers', 'en:grilled-peppers', 'en:piquillo-pepper']
 
 - id: canned-green-chile
   en: [Canned green chiles, diced green chiles, diced green chilies]
@@ -1635,6 +1775,7 @@
   density: 1.04
   packageGrams: 425
   unitGrams: {can: 425, jar: 340}
+  categoryTags: ['en:canned-pumpkin']
 
 - id: cooked-beet
   en: [Cooked beets, cooked beetroot, canned beets]
@@ -1648,6 +1789,7 @@
   packageGrams: 250
   pieceGrams: 80
   unitGrams: {can: 400, jar: 340}
+  categoryTags: ['en:cooked-beetroots']
 
 - id: sauerkraut
   en: [Sauerkraut]
@@ -1659,6 +1801,7 @@
   density: 0.6
   packageGrams: 500
   unitGrams: {can: 400, jar: 680}
+  categoryTags: ['en:cooked-sauerkrauts-without-garnish']
 
 - id: kimchi
   en: [Kimchi]
@@ -1672,6 +1815,7 @@
   density: 0.63
   packageGrams: 400
   unitGrams: {can: 400, jar: 400}
+  categoryTags: ['en:kimchi']
 
 - id: grape-leaf
   en: [Grape leaves, vine leaves]
@@ -1697,6 +1841,7 @@
   packageGrams: 25
   pieceGrams: 2.5
   unitGrams: {sheet: 2.5}
+  categoryTags: ['en:dried-seaweeds', 'en:seaweed-products']
 
 - id: kombu
   en: [Kombu, kelp, dried kelp]
@@ -1709,6 +1854,7 @@
   packageGrams: 50
   pieceGrams: 10
   unitGrams: {sheet: 10}
+  categoryTags: ['en:kombu-seaweeds']
 
 - id: wakame
   en: [Wakame, dulse, hijiki, arame]
@@ -1719,3 +1865,4 @@
   agribalyse: {code: '20984', agriculture: 4.53, processing: 1.426, packaging: 4.927, transport: 0.5131, retail: 0.02706}
   density: 0.2
   packageGrams: 50
+  categoryTags: ['en:wakame-seaweeds']

@@ -159,6 +159,13 @@
       tip: {en: 'Soft little cakes, ready to share.', fr: 'De petits gâteaux moelleux, prêts à partager.'}
       dishes: [none]
 
+- id: small-cake
+  options:
+    - to: madeleine
+      ratio: 1
+      tip: {en: 'Soft little cakes, good with tea or coffee.', fr: 'De petits gâteaux moelleux, pour le thé ou le café.'}
+      dishes: [none]
+
 - id: chocolate-cake
   options:
     - to: lemon-cake

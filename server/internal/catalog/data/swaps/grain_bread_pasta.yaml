@@ -30,6 +30,15 @@
       ratio: 1
       tip: {en: 'Simmer for 20 minutes and fluff; it has no gluten either.', fr: 'Cuisez-le 20 minutes et égrainez ; il est aussi sans gluten.'}
 
+- id: cooked-quinoa
+  options:
+    - to: bulgur
+      ratio: 0.4
+      tip: {en: 'Simmer for 12 minutes; it swells to the same amount.', fr: 'Cuisez-le 12 minutes ; il gonfle jusqu’à la même quantité.'}
+    - to: millet
+      ratio: 0.4
+      tip: {en: 'Simmer for 20 minutes and fluff; it has no gluten either.', fr: 'Cuisez-le 20 minutes et égrainez ; il est aussi sans gluten.'}
+
 - id: cereal
   options:
     - to: muesli

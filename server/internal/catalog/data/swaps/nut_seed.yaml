@@ -22,6 +22,12 @@
       ratio: 1
       tip: {en: 'Use slivered almonds, toasted until golden.', fr: 'Prenez des amandes effilées, grillées jusqu’à ce qu’elles dorent.'}
 
+- id: sprinkling-seed
+  options:
+    - to: sesame-seed
+      ratio: 1
+      tip: {en: 'Toast and sprinkle over salads, soups or bread.', fr: 'Grillez-les et parsemez-en salades, soupes ou pains.'}
+
 - id: peanut
   options:
     - to: almond
