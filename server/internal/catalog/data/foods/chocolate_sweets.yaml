@@ -114,6 +114,21 @@
   unitGrams: {bar: 100}
   categoryTags: ['en:cocoa-powders']
 
+- id: hot-chocolate-mix
+  en: [Hot chocolate mix, hot chocolate, hot cocoa, hot cocoa mix, drinking chocolate, chocolate powder, cocoa mix, nesquik, ovaltine, milo]
+  gb: [Hot chocolate]
+  fr: [Chocolat en poudre, chocolat chaud, poudre chocolatée, poudre cacaotée, nesquik, banania]
+  family: chocolate
+  aisle: drinks
+  illustration: hot-beverage
+  contains: [dairy, gluten, soy]
+  agribalyse: {code: '11300', agriculture: 6.11, processing: 0.26, packaging: 0.238, transport: 0.243, retail: 0.0269}
+  proxy: {en: 'Chocolate syrup', fr: 'Sauce au chocolat'}
+  density: 0.6
+  packageGrams: 400
+  unitGrams: {bar: 100}
+  categoryTags: ['en:cocoa-and-chocolate-powders', 'en:instant-chocolate-powders', 'en:malted-cocoa']
+
 - id: chocolate-truffle
   en: [Chocolate truffles, box of chocolates, pralines, assorted chocolates, easter egg, chocolate egg, ferrero rocher, bonbons]
   fr: [Chocolats assortis, truffes au chocolat, boîte de chocolats, rocher, œuf de Pâques, papillote]

@@ -337,6 +337,31 @@
   unitGrams: {jar: 20}
   categoryTags: ['en:dried-dill']
 
+- id: dried-chive
+  en: [Dried chives]
+  fr: [Ciboulette séchée]
+  family: dried-herb
+  aisle: spices_sauces
+  illustration: herb
+  agribalyse: {code: '11032', agriculture: 0.887, processing: 0.000154, packaging: 1.4, transport: 0.269, retail: 0.0165}
+  proxy: {en: 'Dried basil', fr: 'Basilic séché'}
+  density: 0.05
+  packageGrams: 20
+  unitGrams: {jar: 20}
+  categoryTags: ['en:dried-chives']
+
+- id: dried-cilantro
+  en: [Dried cilantro, dried coriander leaves]
+  fr: [Coriandre séchée]
+  family: dried-herb
+  aisle: spices_sauces
+  illustration: herb
+  agribalyse: {code: '11032', agriculture: 0.887, processing: 0.000154, packaging: 1.4, transport: 0.269, retail: 0.0165}
+  proxy: {en: 'Dried basil', fr: 'Basilic séché'}
+  density: 0.12
+  packageGrams: 20
+  unitGrams: {jar: 20}
+
 - id: dried-mint
   en: [Dried mint]
   fr: [Menthe séchée]

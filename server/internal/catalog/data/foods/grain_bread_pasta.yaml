@@ -982,6 +982,20 @@
   unitGrams: {bag: 1000}
   categoryTags: ['en:pancake-mixes']
 
+- id: vital-wheat-gluten
+  en: [Vital wheat gluten, wheat gluten, gluten flour]
+  fr: [Gluten de blé, farine de gluten]
+  family: flour
+  aisle: baking
+  illustration: sheaf-of-rice
+  contains: [gluten]
+  agribalyse: {code: '9510', agriculture: 1.28, processing: 0.000261, packaging: 0.124, transport: 0.12, retail: 0.0284}
+  proxy: {en: 'Cornstarch', fr: 'Fécule de maïs'}
+  density: 0.55
+  packageGrams: 500
+  unitGrams: {bag: 1000}
+  categoryTags: ['en:gluten-flours']
+
 - id: sourdough-starter
   en: [Sourdough starter, levain]
   fr: [Levain]

@@ -1093,6 +1093,18 @@
   pieceGrams: 12
   categoryTags: ['en:okra-cooked-without-salt', 'en:okras']
 
+- id: nopale
+  en: [Nopales, nopal, cactus paddle]
+  fr: [Nopal]
+  family: summer-vegetable
+  aisle: produce
+  illustration: cactus
+  agribalyse: {code: '13063', agriculture: 0.06273, processing: 0.00001727, packaging: 0, transport: 0.2473, retail: 0.01273}
+  proxy: {en: 'Prickly pears', fr: 'Figues de Barbarie'}
+  density: 0.36
+  packageGrams: 450
+  pieceGrams: 100
+
 - id: chayote
   en: [Chayote, christophine, mirliton]
   fr: [Chayote, christophine, chouchou]
