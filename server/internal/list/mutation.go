@@ -1,0 +1,149 @@
+package list
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"punnet/server/internal/account"
+)
+
+// mutation is one write in progress, in a transaction that holds the lock on its list.
+type mutation struct {
+	service *Service
+	tx      *gorm.DB
+	user    account.User
+	list    *listRow
+	now     time.Time
+	// changedAt is the client's time of the change, at most now.
+	changedAt time.Time
+	// isReplay is true if the write's mutation id was applied before.
+	isReplay        bool
+	isChanged       bool
+	isAccessChanged bool
+}
+
+// memberListQuery takes a list id and a user id, and finds the list if the user may access it.
+const memberListQuery = `
+	FROM lists JOIN list_members ON list_members.list_id = lists.id
+	WHERE lists.id = ? AND lists.deleted_at IS NULL
+	  AND list_members.user_id = ? AND list_members.left_at IS NULL`
+
+// mutateList runs apply on a list that user is a member of, unless write is a replay.
+func (s *Service) mutateList(ctx context.Context, user account.User, listID uuid.UUID, write Write, apply func(*mutation) error) error {
+	return s.runMutation(ctx, user, write, func(m *mutation) error {
+		if err := m.lockMemberList(listID, write.MutationID); err != nil || m.isReplay {
+			return err
+		}
+		return apply(m)
+	})
+}
+
+// mutateItem is mutateList for one item, deleted or not. It returns the item as it is afterwards.
+func (s *Service) mutateItem(
+	ctx context.Context, user account.User, key ItemKey, write Write, apply func(*mutation, *itemRow) error,
+) (Item, error) {
+	var result Item
+	err := s.runMutation(ctx, user, write, func(m *mutation) error {
+		if err := m.lockMemberList(key.ListID, write.MutationID); err != nil {
+			return err
+		}
+		item, err := m.getItem(key.ItemID)
+		if err == nil && !m.isReplay {
+			err = apply(m, item)
+		}
+		if err == nil {
+			result = s.toItem(item)
+		}
+		return err
+	})
+	return result, err
+}
+
+// runMutation runs apply, which must lock a list, in a transaction. If apply
+// changed the list, it increments the version and notifies after the commit.
+func (s *Service) runMutation(ctx context.Context, user account.User, write Write, apply func(*mutation) error) error {
+	m := &mutation{service: s, user: user, now: s.clock.Now()}
+	m.changedAt = m.now
+	if write.ChangedAt != nil && write.ChangedAt.Before(m.now) {
+		m.changedAt = write.ChangedAt.UTC().Truncate(time.Microsecond)
+	}
+	err := s.database.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		m.tx = tx
+		if err := apply(m); err != nil || !m.isChanged {
+			return err
+		}
+		m.list.Version++
+		m.list.UpdatedAt = m.now
+		return tx.Save(m.list).Error
+	})
+	switch {
+	case errors.Is(err, gorm.ErrDuplicatedKey):
+		return ErrIDInUse
+	case err != nil:
+		return fmt.Errorf("write list: %w", err)
+	case m.isAccessChanged:
+		s.notifier.NotifyAccessChanged(m.list.ID)
+	case m.isChanged:
+		s.notifier.NotifyListChanged(m.list.ID)
+	}
+	return nil
+}
+
+// lockMemberList locks the membership row too, so that a write that waited behind the user's removal fails.
+func (m *mutation) lockMemberList(listID uuid.UUID, mutationID *uuid.UUID) error {
+	err := m.lockList("SELECT lists.* "+memberListQuery, listID, m.user.ID)
+	if err != nil || mutationID == nil {
+		return err
+	}
+	result := m.tx.Exec(
+		"INSERT INTO list_mutations (list_id, id, created_at) VALUES (?, ?, ?) ON CONFLICT DO NOTHING",
+		listID, *mutationID, m.now)
+	m.isReplay = result.RowsAffected == 0
+	return result.Error
+}
+
+// lockList locks the list that query selects, or returns ErrListNotFound.
+func (m *mutation) lockList(query string, values ...any) error {
+	m.list = &listRow{}
+	return takeRow(m.tx.Raw(query+" FOR NO KEY UPDATE", values...), m.list, ErrListNotFound)
+}
+
+func takeRow(query *gorm.DB, destination any, errNotFound error) error {
+	err := query.Take(destination).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return errNotFound
+	}
+	return err
+}
+
+// markReportStale keeps the last report visible and records that it no longer describes the items.
+func (m *mutation) markReportStale() {
+	m.list.AnalysedAt = nil
+	m.isChanged = true
+}
+
+// claimField reports whether this write wins a field, and if so records its
+// time in fieldChangedAt. At equal times the greater key wins, in any order of arrival.
+func (m *mutation) claimField(fieldChangedAt **time.Time, currentKey, newKey string) bool {
+	if last := *fieldChangedAt; last != nil {
+		if m.changedAt.Before(*last) || (m.changedAt.Equal(*last) && newKey <= currentKey) {
+			return false
+		}
+	}
+	*fieldChangedAt = new(m.changedAt)
+	m.isChanged = true
+	return true
+}
+
+// overrideField records a write that applies whatever its time, such as a merge.
+func (m *mutation) overrideField(fieldChangedAt **time.Time) {
+	if *fieldChangedAt == nil || m.changedAt.After(**fieldChangedAt) {
+		*fieldChangedAt = new(m.changedAt)
+	}
+	m.isChanged = true
+}

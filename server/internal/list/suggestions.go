@@ -1,0 +1,63 @@
+package list
+
+import (
+	"context"
+	"fmt"
+
+	"punnet/server/internal/account"
+	"punnet/server/internal/catalog"
+)
+
+const (
+	// suggestionSourceItemCount is how many of the user's latest items the suggestions are drawn from.
+	suggestionSourceItemCount = 2000
+	maxEarlierSuggestionCount = 300
+)
+
+// Suggestion is a name to offer while the user types an item.
+type Suggestion struct {
+	Name string
+	// Food is nil for an earlier item that matches no food.
+	Food          *catalog.Food
+	IsEarlierItem bool
+}
+
+// Suggestions holds the user's earlier items, most frequent first, then the catalog's other names.
+type Suggestions struct {
+	Suggestions []Suggestion
+	ETag        string
+}
+
+// SearchFoods returns up to limit foods for the food picker, best match first.
+func (s *Service) SearchFoods(user account.User, query string, limit int) []*catalog.Food {
+	return s.foods.Search(normalizeText(query), user.GetLocale(), limit)
+}
+
+// GetSuggestions returns every name to suggest, so that the app can filter them offline.
+func (s *Service) GetSuggestions(ctx context.Context, user account.User) (Suggestions, error) {
+	var earlierItems []struct{ Name, FoodID string }
+	err := s.database.WithContext(ctx).Raw(`
+		SELECT (array_agg(name ORDER BY sequence DESC))[1] AS name, (array_agg(food_id ORDER BY sequence DESC))[1] AS food_id
+		FROM (SELECT name, food_id, sequence FROM list_items WHERE added_by = ? ORDER BY sequence DESC LIMIT ?) AS latest
+		GROUP BY lower(name)
+		ORDER BY count(*) DESC, max(sequence) DESC
+		LIMIT ?`, user.ID, suggestionSourceItemCount, maxEarlierSuggestionCount).Find(&earlierItems).Error
+	if err != nil {
+		return Suggestions{}, fmt.Errorf("find earlier items: %w", err)
+	}
+	result := Suggestions{ETag: s.formatETag(user, fmt.Sprintf("%q", earlierItems))}
+	seenKeys := map[string]bool{}
+	addSuggestion := func(suggestion Suggestion) {
+		if key := getNameKey(suggestion.Name); !seenKeys[key] {
+			seenKeys[key] = true
+			result.Suggestions = append(result.Suggestions, suggestion)
+		}
+	}
+	for _, item := range earlierItems {
+		addSuggestion(Suggestion{Name: item.Name, Food: s.foods.GetFood(item.FoodID), IsEarlierItem: true})
+	}
+	for _, food := range s.foods.ListFoods() {
+		addSuggestion(Suggestion{Name: food.GetName(user.GetLocale()), Food: food})
+	}
+	return result, nil
+}
