@@ -21,6 +21,8 @@ type mutation struct {
 	now     time.Time
 	// changedAt is the client's time of the change, at most now.
 	changedAt time.Time
+	// hasClientTime is false for a write that is ordered by its arrival alone.
+	hasClientTime bool
 	// isReplay is true if the write's mutation id was applied before.
 	isReplay        bool
 	isChanged       bool
@@ -67,9 +69,9 @@ func (s *Service) mutateItem(
 // runMutation runs apply, which must lock a list, in a transaction. If apply
 // changed the list, it increments the version and notifies after the commit.
 func (s *Service) runMutation(ctx context.Context, user account.User, write Write, apply func(*mutation) error) error {
-	m := &mutation{service: s, user: user, now: s.clock.Now()}
+	m := &mutation{service: s, user: user, now: s.clock.Now(), hasClientTime: write.ChangedAt != nil}
 	m.changedAt = m.now
-	if write.ChangedAt != nil && write.ChangedAt.Before(m.now) {
+	if m.hasClientTime && write.ChangedAt.Before(m.now) {
 		m.changedAt = write.ChangedAt.UTC().Truncate(time.Microsecond)
 	}
 	err := s.database.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
@@ -130,13 +132,12 @@ func (m *mutation) markReportStale() {
 // claimField reports whether this write wins a field, and if so records its
 // time in fieldChangedAt. At equal times the greater key wins, in any order of arrival.
 func (m *mutation) claimField(fieldChangedAt **time.Time, currentKey, newKey string) bool {
-	if last := *fieldChangedAt; last != nil {
+	if last := *fieldChangedAt; last != nil && m.hasClientTime {
 		if m.changedAt.Before(*last) || (m.changedAt.Equal(*last) && newKey <= currentKey) {
 			return false
 		}
 	}
-	*fieldChangedAt = new(m.changedAt)
-	m.isChanged = true
+	m.overrideField(fieldChangedAt)
 	return true
 }
 
