@@ -1,10 +1,16 @@
 package application
 
 import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"punnet/server/internal/account"
 	"punnet/server/internal/catalog"
 	"punnet/server/internal/httpapi"
 	"punnet/server/internal/list"
 	"punnet/server/internal/list/live"
+	"punnet/server/internal/product"
 )
 
 // ListFeature holds the list services.
@@ -21,7 +27,31 @@ func (a *Application) wireLists() error {
 	a.closers = append(a.closers, hub.Close)
 	a.Auth.Sessions.AddEndListener(hub.NotifySessionEnded)
 
-	a.Lists = list.NewService(a.Database, a.Clock, catalog.Load(), hub)
+	a.Lists = list.NewService(a.Database, a.Clock, catalog.Load(), listProductSource{a.Products}, hub)
 	a.handlers.ListHandler = httpapi.ListHandler{Lists: a.Lists, Hub: hub}
 	return nil
+}
+
+// listProductSource adapts the product service to list.ProductSource.
+type listProductSource struct {
+	products *product.Service
+}
+
+func (s listProductSource) GetListProduct(ctx context.Context, user account.User, productID string) (list.Product, error) {
+	id, err := uuid.Parse(productID)
+	if err != nil {
+		return list.Product{}, product.ErrNotFound
+	}
+	found, err := s.products.GetProduct(ctx, user, id)
+	if err != nil {
+		return list.Product{}, err
+	}
+	result := list.Product{Name: found.Name}
+	if found.Food != nil {
+		result.FoodID = found.Food.ID
+	}
+	if found.Figures != nil && !found.Figures.IsMassAssumed {
+		result.PackageMassKg = found.Figures.MassKg
+	}
+	return result, nil
 }

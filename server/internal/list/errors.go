@@ -34,8 +34,6 @@ var (
 		"We don’t know this unit.", "Nous ne connaissons pas cette unité.")
 	ErrUnknownFood = apperror.New(apperror.Unprocessable, "unknown_food",
 		"We don’t know this food.", "Nous ne connaissons pas cet aliment.")
-	ErrProductNotFound = apperror.New(apperror.NotFound, "product_not_found",
-		"Product not found", "Produit introuvable")
 	ErrTooManyItems = apperror.New(apperror.Conflict, "list_items_full",
 		"A list holds up to %d items. Clear purchased ones to make room.",
 		"Une liste peut contenir jusqu’à %d articles. Retirez les articles achetés pour faire de la place.",

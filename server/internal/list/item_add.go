@@ -75,7 +75,7 @@ func (s *Service) insertItem(
 
 // parseNewItem leaves FoodID empty if the name still has to be matched.
 func (s *Service) parseNewItem(ctx context.Context, user account.User, newItem NewItem) (content, error) {
-	product, err := s.findProduct(ctx, newItem.ProductID)
+	product, err := s.findProduct(ctx, user, newItem.ProductID)
 	if err != nil {
 		return content{}, err
 	}

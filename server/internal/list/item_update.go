@@ -30,7 +30,7 @@ func (s *Service) UpdateItem(ctx context.Context, user account.User, key ItemKey
 	if err := s.normalizeItemUpdate(user, &update); err != nil {
 		return Item{}, err
 	}
-	product, err := s.findProduct(ctx, update.ProductID)
+	product, err := s.findProduct(ctx, user, update.ProductID)
 	if err != nil {
 		return Item{}, err
 	}

@@ -12,6 +12,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"punnet/server/internal/account"
 	"punnet/server/internal/catalog"
 	"punnet/server/internal/clock"
 	"punnet/server/internal/ratelimit"
@@ -37,7 +38,7 @@ type Product struct {
 // ProductSource looks up the products that items and swaps refer to.
 type ProductSource interface {
 	// GetListProduct returns the product with productID, or an apperror if there is none.
-	GetListProduct(ctx context.Context, productID string) (Product, error)
+	GetListProduct(ctx context.Context, user account.User, productID string) (Product, error)
 }
 
 // Notifier is told of each committed change. Its methods must not block.
@@ -58,33 +59,26 @@ type Service struct {
 	getCatalogDigest func() string
 }
 
-// NewService returns a Service that knows no product until SetProductSource is called.
-func NewService(database *gorm.DB, clock clock.Clock, foods *catalog.Catalog, notifier Notifier) *Service {
+// NewService returns a Service on database.
+func NewService(database *gorm.DB, clock clock.Clock, foods *catalog.Catalog, products ProductSource, notifier Notifier) *Service {
 	return &Service{
 		database:         database,
 		clock:            clock,
 		foods:            foods,
 		limiter:          ratelimit.NewLimiter(database, clock),
 		notifier:         notifier,
+		products:         products,
 		getCatalogDigest: sync.OnceValue(func() string { return digestCatalog(foods) }),
 	}
 }
 
-// SetProductSource connects the product service, at start-up.
-func (s *Service) SetProductSource(products ProductSource) {
-	s.products = products
-}
-
 // findProduct returns nil for an empty productID. Call it outside a
 // transaction: the source takes a database connection of its own.
-func (s *Service) findProduct(ctx context.Context, productID string) (*Product, error) {
+func (s *Service) findProduct(ctx context.Context, user account.User, productID string) (*Product, error) {
 	if productID == "" {
 		return nil, nil
 	}
-	if s.products == nil {
-		return nil, ErrProductNotFound
-	}
-	product, err := s.products.GetListProduct(ctx, productID)
+	product, err := s.products.GetListProduct(ctx, user, productID)
 	if err != nil {
 		return nil, err
 	}

@@ -55,7 +55,7 @@ func (s *Service) applySwaps(ctx context.Context, user account.User, listID uuid
 	products := map[string]*Product{}
 	var swapIDs, itemIDs []uuid.UUID
 	for _, newSwap := range newSwaps {
-		product, err := s.findProduct(ctx, newSwap.ProductID)
+		product, err := s.findProduct(ctx, user, newSwap.ProductID)
 		if err != nil {
 			return nil, err
 		}
