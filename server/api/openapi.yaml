@@ -136,6 +136,60 @@ paths:
           description: The session was revoked.
         default:
           $ref: "#/components/responses/Error"
+  /foods:
+    get:
+      operationId: searchFoods
+      tags:
+        - foods
+      summary: Catalog foods for the food picker, best match first.
+      parameters:
+        - name: q
+          in: query
+          required: true
+          schema:
+            type: string
+            maxLength: 100
+        - name: limit
+          in: query
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 50
+            default: 20
+      responses:
+        "200":
+          description: The foods.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Foods"
+        default:
+          $ref: "#/components/responses/Error"
+  /item-suggestions:
+    get:
+      operationId: getItemSuggestions
+      tags:
+        - foods
+      summary: Every name to suggest while typing, for the app to cache and filter
+        offline.
+      parameters:
+        - $ref: "#/components/parameters/IfNoneMatch"
+      responses:
+        "200":
+          description: The user's earlier items, most frequent first, then the catalog.
+          headers:
+            ETag:
+              required: true
+              schema:
+                type: string
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ItemSuggestions"
+        "304":
+          description: The suggestions have not changed.
+        default:
+          $ref: "#/components/responses/Error"
   /auth/providers:
     get:
       operationId: listIdentityProviders
@@ -222,6 +276,302 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Error"
+  /lists/{listId}/items:
+    parameters:
+      - $ref: "#/components/parameters/ListId"
+    post:
+      operationId: addListItem
+      tags:
+        - list-items
+      summary: Parses, estimates and adds an item. A replay of the same id returns the
+        item as it is now.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AddListItemRequest"
+      responses:
+        "201":
+          description: The item.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ListItem"
+        default:
+          $ref: "#/components/responses/Error"
+  /lists/{listId}/items/{itemId}:
+    parameters:
+      - $ref: "#/components/parameters/ListId"
+      - $ref: "#/components/parameters/ItemId"
+    patch:
+      operationId: updateListItem
+      tags:
+        - list-items
+      summary: Edits, checks or unchecks an item.
+      description: >
+        The last write wins for each of three fields: name with food and
+        product, quantity with
+
+        unit, and purchased. Equal times are decided by value, so a client gives
+        its own writes
+
+        increasing times. A write that loses still succeeds. A deleted item
+        stays deleted.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateListItemRequest"
+      responses:
+        "200":
+          description: The item.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ListItem"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteListItem
+      tags:
+        - list-items
+      summary: Leaves a tombstone and keeps the item's purchase. An unknown or deleted
+        item succeeds.
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DeleteListItemRequest"
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /lists/{listId}/items/{itemId}/merge:
+    parameters:
+      - $ref: "#/components/parameters/ListId"
+      - $ref: "#/components/parameters/ItemId"
+    post:
+      operationId: mergeListItem
+      tags:
+        - list-items
+      summary: Adds the amount of sourceItemId to this item and deletes the source.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MergeListItemRequest"
+      responses:
+        "200":
+          description: The merged item.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ListItem"
+        default:
+          $ref: "#/components/responses/Error"
+  /lists/{listId}/items/{itemId}/buy-again:
+    parameters:
+      - $ref: "#/components/parameters/ListId"
+      - $ref: "#/components/parameters/ItemId"
+    post:
+      operationId: buyListItemAgain
+      tags:
+        - list-items
+      summary: Adds an unpurchased copy without swaps. The original and its purchase
+        stay.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BuyAgainRequest"
+      responses:
+        "201":
+          description: The new item.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ListItem"
+        default:
+          $ref: "#/components/responses/Error"
+  /lists/{listId}/clear-purchased:
+    parameters:
+      - $ref: "#/components/parameters/ListId"
+    post:
+      operationId: clearPurchasedItems
+      tags:
+        - list-items
+      summary: Deletes those of itemIds that are still purchased, and keeps their
+        purchases.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ItemIdsRequest"
+      responses:
+        "204":
+          description: Cleared.
+        default:
+          $ref: "#/components/responses/Error"
+  /lists/{listId}/restore-items:
+    parameters:
+      - $ref: "#/components/parameters/ListId"
+    post:
+      operationId: restoreListItems
+      tags:
+        - list-items
+      summary: Undoes a delete or a clear, except for items deleted again after
+        changedAt.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ItemIdsRequest"
+      responses:
+        "204":
+          description: Restored.
+        default:
+          $ref: "#/components/responses/Error"
+  /lists:
+    get:
+      operationId: getLists
+      tags:
+        - lists
+      summary: The user's own and shared lists, most recently changed first.
+      parameters:
+        - name: cursor
+          in: query
+          schema:
+            type: string
+            maxLength: 200
+        - name: limit
+          in: query
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 100
+            default: 100
+      responses:
+        "200":
+          description: One page of summaries.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ListSummaryPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createList
+      tags:
+        - lists
+      summary: Creates a list. A replay of the same id returns the list as it is now.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateListRequest"
+      responses:
+        "201":
+          description: The list.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ShoppingList"
+        default:
+          $ref: "#/components/responses/Error"
+  /lists/{listId}:
+    parameters:
+      - $ref: "#/components/parameters/ListId"
+    get:
+      operationId: getList
+      tags:
+        - lists
+      summary: A list with its items. A list that the user is not a member of is 404
+        `list_not_found`.
+      description: >
+        `GET /lists/{listId}/live` upgrades to a WebSocket that announces
+        changes to the list.
+
+        It takes the `Authorization` header or, from a browser, the two
+        subprotocols `punnet.v1`
+
+        and `bearer.<token>`. The server sends `{"type":"changed"}` on
+        connection and after each
+
+        change. It closes with 4401 when the session ends and with 4404 when
+        access is lost.
+      parameters:
+        - $ref: "#/components/parameters/IfNoneMatch"
+      responses:
+        "200":
+          description: The list.
+          headers:
+            ETag:
+              required: true
+              schema:
+                type: string
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ShoppingList"
+        "304":
+          description: The list has not changed.
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateList
+      tags:
+        - lists
+      summary: Renames a list or reorders its aisles. The last write per field wins.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateListRequest"
+      responses:
+        "200":
+          description: The list.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ShoppingList"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteList
+      tags:
+        - lists
+      summary: Deletes a list and keeps its purchases. Owner only; a replay succeeds.
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /lists/{listId}/analyse:
+    parameters:
+      - $ref: "#/components/parameters/ListId"
+    post:
+      operationId: analyseList
+      tags:
+        - lists
+      summary: Produces the list's report from its items.
+      responses:
+        "200":
+          description: The list with a current report.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ShoppingList"
         default:
           $ref: "#/components/responses/Error"
   /products:
@@ -438,6 +788,233 @@ paths:
           description: The scan is gone
         default:
           $ref: "#/components/responses/Error"
+  /lists/{listId}/invites:
+    parameters:
+      - $ref: "#/components/parameters/ListId"
+    post:
+      operationId: createInvite
+      tags:
+        - sharing
+      summary: Creates a single-use code that is valid for 7 days. Any member may
+        invite.
+      responses:
+        "201":
+          description: The invite.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invite"
+        default:
+          $ref: "#/components/responses/Error"
+  /invites/{code}/join:
+    parameters:
+      - name: code
+        in: path
+        required: true
+        description: Case, spaces and hyphens are ignored.
+        schema:
+          type: string
+          maxLength: 40
+    post:
+      operationId: joinList
+      tags:
+        - sharing
+      summary: Redeems an invite.
+      description: Fails with `invite_not_found`, `invite_expired`, `invite_used`,
+        `already_member`, `list_members_full` or `too_many_invite_attempts`.
+      responses:
+        "200":
+          description: The joined list.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ShoppingList"
+        default:
+          $ref: "#/components/responses/Error"
+  /lists/{listId}/leave:
+    parameters:
+      - $ref: "#/components/parameters/ListId"
+    post:
+      operationId: leaveList
+      tags:
+        - sharing
+      summary: Ends the user's membership. Partners only.
+      responses:
+        "204":
+          description: Left.
+        default:
+          $ref: "#/components/responses/Error"
+  /lists/{listId}/members/{userId}:
+    parameters:
+      - $ref: "#/components/parameters/ListId"
+      - name: userId
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    delete:
+      operationId: removeListMember
+      tags:
+        - sharing
+      summary: Removes a partner. Owner only; a replay succeeds.
+      responses:
+        "204":
+          description: Removed.
+        default:
+          $ref: "#/components/responses/Error"
+  /lists/{listId}/swap-options:
+    parameters:
+      - $ref: "#/components/parameters/ListId"
+    get:
+      operationId: getSwapOptions
+      tags:
+        - swaps
+      summary: Swaps for the unpurchased items, without any member's exclusions or the
+        user's hidden swaps.
+      responses:
+        "200":
+          description: The options.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SwapOptions"
+        default:
+          $ref: "#/components/responses/Error"
+  /lists/{listId}/swaps:
+    parameters:
+      - $ref: "#/components/parameters/ListId"
+    post:
+      operationId: createSwap
+      tags:
+        - swaps
+      summary: Replaces an unpurchased item with a food among its options, or with a
+        product that saves at least 20%.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateSwapRequest"
+      responses:
+        "201":
+          description: The swap. A replay of the same id returns it again.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Swap"
+        default:
+          $ref: "#/components/responses/Error"
+  /lists/{listId}/swaps/{swapId}:
+    parameters:
+      - $ref: "#/components/parameters/ListId"
+      - name: swapId
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    delete:
+      operationId: undoSwap
+      tags:
+        - swaps
+      summary: Puts back what the item was before its last swap. A replay succeeds.
+      responses:
+        "204":
+          description: Undone.
+        default:
+          $ref: "#/components/responses/Error"
+  /lists/{listId}/swap-plans:
+    parameters:
+      - $ref: "#/components/parameters/ListId"
+    post:
+      operationId: applySwapPlan
+      tags:
+        - swaps
+      summary: Applies all of the swaps or none.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ApplySwapPlanRequest"
+      responses:
+        "201":
+          description: The plan. A replay of the same id returns it again.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SwapPlan"
+        default:
+          $ref: "#/components/responses/Error"
+  /lists/{listId}/swap-plans/{planId}:
+    parameters:
+      - $ref: "#/components/parameters/ListId"
+      - name: planId
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    delete:
+      operationId: undoSwapPlan
+      tags:
+        - swaps
+      summary: Undoes all of a plan's swaps or none. A replay succeeds.
+      responses:
+        "204":
+          description: Undone.
+        default:
+          $ref: "#/components/responses/Error"
+  /me/hidden-swaps:
+    get:
+      operationId: getHiddenSwaps
+      tags:
+        - swaps
+      summary: The suggestions that the user marked "Not for us", newest first.
+      responses:
+        "200":
+          description: The hidden swaps.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HiddenSwaps"
+        default:
+          $ref: "#/components/responses/Error"
+  /me/hidden-swaps/{fromFoodId}/{toFoodId}:
+    parameters:
+      - name: fromFoodId
+        in: path
+        required: true
+        schema:
+          type: string
+          pattern: ^[a-z0-9-]{1,100}$
+      - name: toFoodId
+        in: path
+        required: true
+        schema:
+          type: string
+          pattern: ^[a-z0-9-]{1,100}$
+    put:
+      operationId: hideSwap
+      tags:
+        - swaps
+      summary: Stops suggesting this swap to the user.
+      responses:
+        "204":
+          description: Hidden.
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: restoreHiddenSwap
+      tags:
+        - swaps
+      summary: Suggests this swap again.
+      responses:
+        "204":
+          description: Restored.
+        default:
+          $ref: "#/components/responses/Error"
 components:
   securitySchemes:
     bearerAuth:
@@ -648,6 +1225,95 @@ components:
           type: string
         user:
           $ref: "#/components/schemas/User"
+    Aisle:
+      type: string
+      enum:
+        - produce
+        - bakery
+        - meat_fish
+        - dairy_eggs
+        - deli
+        - pantry
+        - baking
+        - spices_sauces
+        - breakfast
+        - snacks
+        - drinks
+        - frozen
+        - household
+        - personal_care
+        - baby
+        - pets
+        - other
+    Food:
+      type: object
+      required:
+        - id
+        - name
+        - group
+        - aisle
+        - illustration
+        - grade
+        - co2Kg
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        group:
+          type: string
+        aisle:
+          $ref: "#/components/schemas/Aisle"
+        illustration:
+          type: string
+        grade:
+          $ref: "#/components/schemas/NullableGrade"
+        co2Kg:
+          type: number
+          format: double
+          nullable: true
+          description: Per kg purchased.
+    Foods:
+      type: object
+      required:
+        - foods
+      properties:
+        foods:
+          type: array
+          items:
+            $ref: "#/components/schemas/Food"
+    ItemSuggestion:
+      type: object
+      required:
+        - name
+        - foodId
+        - aisle
+        - illustration
+        - grade
+        - isEarlierItem
+      properties:
+        name:
+          type: string
+        foodId:
+          type: string
+          nullable: true
+        aisle:
+          $ref: "#/components/schemas/Aisle"
+        illustration:
+          type: string
+        grade:
+          $ref: "#/components/schemas/NullableGrade"
+        isEarlierItem:
+          type: boolean
+    ItemSuggestions:
+      type: object
+      required:
+        - suggestions
+      properties:
+        suggestions:
+          type: array
+          items:
+            $ref: "#/components/schemas/ItemSuggestion"
     IdentityProvider:
       type: string
       enum:
@@ -724,6 +1390,599 @@ components:
           maxLength: 32
         device:
           $ref: "#/components/schemas/DeviceSettings"
+    MutationId:
+      description: Identifies one write. The server applies it once, however often it
+        is sent.
+      type: string
+      format: uuid
+    ItemName:
+      type: string
+      minLength: 1
+      maxLength: 80
+    ItemPackageSize:
+      description: The content of one unit, as in "2 (8 ounce) cans", or null.
+      type: object
+      nullable: true
+      required:
+        - quantity
+        - unit
+      properties:
+        quantity:
+          type: number
+          format: double
+        unit:
+          type: string
+    ItemSwap:
+      description: The swap that put this food on the list, or null. After A to B to
+        C, it names B and saves A minus C.
+      type: object
+      nullable: true
+      required:
+        - id
+        - fromName
+        - savedCo2Kg
+        - canUndo
+      properties:
+        id:
+          type: string
+          format: uuid
+        fromName:
+          type: string
+        savedCo2Kg:
+          type: number
+          format: double
+        canUndo:
+          type: boolean
+    ListItem:
+      type: object
+      required:
+        - id
+        - listId
+        - name
+        - quantity
+        - unit
+        - packageSize
+        - isAmountAssumed
+        - foodId
+        - foodName
+        - productId
+        - group
+        - aisle
+        - illustration
+        - agribalyseCode
+        - proxyName
+        - grade
+        - co2Kg
+        - massKg
+        - totalCo2Kg
+        - impacts
+        - actions
+        - swap
+        - purchased
+        - purchasedBy
+        - purchasedAt
+        - addedBy
+        - createdAt
+        - isDeleted
+      properties:
+        id:
+          type: string
+          format: uuid
+        listId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        quantity:
+          type: number
+          format: double
+          nullable: true
+        unit:
+          type: string
+          nullable: true
+          description: Singular, US spelling (gram, liter, fluid ounce, can). Null for a
+            count.
+        packageSize:
+          $ref: "#/components/schemas/ItemPackageSize"
+        isAmountAssumed:
+          type: boolean
+          description: massKg is that of a typical package.
+        foodId:
+          type: string
+          nullable: true
+        foodName:
+          type: string
+          nullable: true
+        productId:
+          type: string
+          nullable: true
+        group:
+          type: string
+          nullable: true
+          description: The food group; non_food for household goods, which have no figures.
+        aisle:
+          $ref: "#/components/schemas/Aisle"
+        illustration:
+          type: string
+          description: A Fluent Emoji name.
+        agribalyseCode:
+          type: string
+          nullable: true
+        proxyName:
+          type: string
+          nullable: true
+          description: The food whose figures are used, if it is another one.
+        grade:
+          $ref: "#/components/schemas/NullableGrade"
+        co2Kg:
+          type: number
+          format: double
+          nullable: true
+          description: Per kg purchased.
+        massKg:
+          type: number
+          format: double
+          nullable: true
+        totalCo2Kg:
+          type: number
+          format: double
+          nullable: true
+        impacts:
+          type: array
+          items:
+            $ref: "#/components/schemas/Impact"
+        actions:
+          type: array
+          items:
+            type: string
+        swap:
+          $ref: "#/components/schemas/ItemSwap"
+        purchased:
+          type: boolean
+        purchasedBy:
+          type: string
+          format: uuid
+          nullable: true
+        purchasedAt:
+          type: string
+          format: date-time
+          nullable: true
+        addedBy:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null after that account is deleted.
+        createdAt:
+          type: string
+          format: date-time
+        isDeleted:
+          type: boolean
+          description: True only in the response to a write on a deleted item.
+    AddListItemRequest:
+      type: object
+      required:
+        - id
+        - text
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 300
+          description: As typed. With productId it is the name and is not parsed.
+        foodId:
+          type: string
+          maxLength: 100
+          description: Replaces the matched food.
+        productId:
+          type: string
+          maxLength: 100
+        quantity:
+          type: number
+          format: double
+          description: Above 0. With unit, replaces the parsed amount.
+        unit:
+          type: string
+          maxLength: 30
+        changedAt:
+          $ref: "#/components/schemas/ChangedAt"
+    SeenItem:
+      description: >
+        The item as the shopper saw it, sent with `purchased: true`; it becomes
+        the purchase.
+
+        Omit it while the shopper's own add or edit of the item is still
+        pending.
+      type: object
+      required:
+        - name
+        - quantity
+        - unit
+        - foodId
+        - productId
+      properties:
+        name:
+          $ref: "#/components/schemas/ItemName"
+        quantity:
+          type: number
+          format: double
+          nullable: true
+        unit:
+          type: string
+          maxLength: 30
+          nullable: true
+        foodId:
+          type: string
+          maxLength: 100
+          nullable: true
+        productId:
+          type: string
+          maxLength: 100
+          nullable: true
+    UpdateListItemRequest:
+      type: object
+      properties:
+        name:
+          $ref: "#/components/schemas/ItemName"
+        foodId:
+          description: A correction, remembered for this user and name; null means no
+            food. Without it, a new name is matched again.
+          type: string
+          maxLength: 100
+          nullable: true
+          x-go-type: nullable.Nullable[string]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+        productId:
+          type: string
+          maxLength: 100
+          description: Makes the item this product without recording a swap.
+        quantity:
+          description: Above 0; null removes the amount. Send it together with unit.
+          type: number
+          format: double
+          nullable: true
+          x-go-type: nullable.Nullable[float64]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+        unit:
+          description: Null means a count.
+          type: string
+          maxLength: 30
+          nullable: true
+          x-go-type: nullable.Nullable[string]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+        purchased:
+          type: boolean
+        seen:
+          $ref: "#/components/schemas/SeenItem"
+        changedAt:
+          $ref: "#/components/schemas/ChangedAt"
+        mutationId:
+          $ref: "#/components/schemas/MutationId"
+    DeleteListItemRequest:
+      type: object
+      properties:
+        changedAt:
+          $ref: "#/components/schemas/ChangedAt"
+        mutationId:
+          $ref: "#/components/schemas/MutationId"
+    MergeListItemRequest:
+      type: object
+      required:
+        - mutationId
+        - sourceItemId
+      properties:
+        mutationId:
+          $ref: "#/components/schemas/MutationId"
+        sourceItemId:
+          type: string
+          format: uuid
+        changedAt:
+          $ref: "#/components/schemas/ChangedAt"
+    BuyAgainRequest:
+      type: object
+      required:
+        - id
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The new item's id.
+        changedAt:
+          $ref: "#/components/schemas/ChangedAt"
+    ItemIdsRequest:
+      type: object
+      required:
+        - itemIds
+      properties:
+        itemIds:
+          type: array
+          maxItems: 300
+          items:
+            type: string
+            format: uuid
+        changedAt:
+          $ref: "#/components/schemas/ChangedAt"
+        mutationId:
+          $ref: "#/components/schemas/MutationId"
+    ChangedAt:
+      description: When the user made the change, on the server's clock. Capped at the
+        server's time, which is also the default.
+      type: string
+      format: date-time
+    ListName:
+      type: string
+      minLength: 1
+      maxLength: 60
+    CreateListRequest:
+      type: object
+      required:
+        - id
+        - name
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          $ref: "#/components/schemas/ListName"
+        changedAt:
+          $ref: "#/components/schemas/ChangedAt"
+    UpdateListRequest:
+      type: object
+      properties:
+        name:
+          $ref: "#/components/schemas/ListName"
+        aisleOrder:
+          description: Omitted aisles follow in the default order.
+          type: array
+          maxItems: 50
+          items:
+            $ref: "#/components/schemas/Aisle"
+        changedAt:
+          $ref: "#/components/schemas/ChangedAt"
+        mutationId:
+          $ref: "#/components/schemas/MutationId"
+    ListRole:
+      type: string
+      enum:
+        - owner
+        - partner
+    ListMember:
+      type: object
+      required:
+        - id
+        - displayName
+        - role
+        - joinedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+          description: Empty if the user has not set one.
+        role:
+          $ref: "#/components/schemas/ListRole"
+        joinedAt:
+          type: string
+          format: date-time
+    SwapPlanSummary:
+      description: What the closest match of every unpurchased item would save. Always
+        current.
+      type: object
+      required:
+        - swapCount
+        - savedCo2Kg
+        - itemIds
+      properties:
+        swapCount:
+          type: integer
+        savedCo2Kg:
+          type: number
+          format: double
+        itemIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The items with a swap, largest saving first.
+    ReportItem:
+      type: object
+      required:
+        - itemId
+        - name
+        - illustration
+        - totalCo2Kg
+      properties:
+        itemId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        illustration:
+          type: string
+        totalCo2Kg:
+          type: number
+          format: double
+    ListReport:
+      description: The last analysis, null before the first. It is stale while the
+        list's analysedAt is null.
+      type: object
+      nullable: true
+      required:
+        - ecoScore
+        - totalCo2Kg
+        - toBuyCo2Kg
+        - boughtCo2Kg
+        - drivingKm
+        - itemCount
+        - estimatedItemCount
+        - highestImpactItems
+      properties:
+        ecoScore:
+          $ref: "#/components/schemas/NullableGrade"
+        totalCo2Kg:
+          type: number
+          format: double
+          nullable: true
+          description: Null if no item is estimated.
+        toBuyCo2Kg:
+          type: number
+          format: double
+          description: Follows check-offs while the report is current.
+        boughtCo2Kg:
+          type: number
+          format: double
+        drivingKm:
+          type: number
+          format: double
+          nullable: true
+        itemCount:
+          type: integer
+        estimatedItemCount:
+          type: integer
+        highestImpactItems:
+          type: array
+          items:
+            $ref: "#/components/schemas/ReportItem"
+    ListSummary:
+      type: object
+      required:
+        - id
+        - ownerId
+        - name
+        - version
+        - memberIds
+        - members
+        - itemCount
+        - purchasedItemCount
+        - illustrations
+        - ecoScore
+        - totalCo2Kg
+        - analysedAt
+        - swapPlan
+        - updatedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        version:
+          type: integer
+          description: Grows with every change.
+        memberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        members:
+          type: array
+          items:
+            $ref: "#/components/schemas/ListMember"
+          description: In order of joining.
+        itemCount:
+          type: integer
+        purchasedItemCount:
+          type: integer
+        illustrations:
+          type: array
+          items:
+            type: string
+          description: Of the first five items, unpurchased ones first.
+        ecoScore:
+          $ref: "#/components/schemas/NullableGrade"
+        totalCo2Kg:
+          type: number
+          format: double
+          nullable: true
+          description: From the last report, like ecoScore, also if it is stale.
+        analysedAt:
+          type: string
+          format: date-time
+          nullable: true
+        swapPlan:
+          $ref: "#/components/schemas/SwapPlanSummary"
+        updatedAt:
+          type: string
+          format: date-time
+    ListSummaryPage:
+      type: object
+      required:
+        - lists
+        - nextCursor
+      properties:
+        lists:
+          type: array
+          items:
+            $ref: "#/components/schemas/ListSummary"
+        nextCursor:
+          type: string
+          nullable: true
+    DuplicateItem:
+      description: An unpurchased item that can be merged into an earlier one.
+      type: object
+      required:
+        - itemId
+        - duplicateOfItemId
+      properties:
+        itemId:
+          type: string
+          format: uuid
+        duplicateOfItemId:
+          type: string
+          format: uuid
+    ShoppingList:
+      allOf:
+        - $ref: "#/components/schemas/ListSummary"
+        - type: object
+          required:
+            - items
+            - aisleOrder
+            - report
+            - highestImpactItemIds
+            - formerMembers
+            - duplicates
+          properties:
+            items:
+              type: array
+              items:
+                $ref: "#/components/schemas/ListItem"
+              description: In order of creation.
+            aisleOrder:
+              type: array
+              items:
+                $ref: "#/components/schemas/Aisle"
+              description: Every aisle once.
+            report:
+              $ref: "#/components/schemas/ListReport"
+            highestImpactItemIds:
+              type: array
+              items:
+                type: string
+                format: uuid
+            formerMembers:
+              type: array
+              items:
+                $ref: "#/components/schemas/ListMember"
+              description: People who left, to name who added or bought an item.
+            duplicates:
+              type: array
+              items:
+                $ref: "#/components/schemas/DuplicateItem"
     BarcodeSymbology:
       type: string
       description: The type that the scanner reported. It tells UPC-E from EAN-8; omit
@@ -990,3 +2249,234 @@ components:
           description: One entry for each grade, A to F
           items:
             $ref: "#/components/schemas/ScanGradeCount"
+    Invite:
+      type: object
+      required:
+        - code
+        - listId
+        - expiresAt
+        - usedBy
+      properties:
+        code:
+          type: string
+        listId:
+          type: string
+          format: uuid
+        expiresAt:
+          type: string
+          format: date-time
+        usedBy:
+          type: string
+          format: uuid
+          nullable: true
+    SwapOption:
+      type: object
+      required:
+        - itemId
+        - fromFoodId
+        - foodId
+        - name
+        - illustration
+        - quantity
+        - unit
+        - massKg
+        - grade
+        - totalCo2Kg
+        - savedCo2Kg
+        - savedShare
+        - tip
+        - isClosest
+        - isBiggest
+      properties:
+        itemId:
+          type: string
+          format: uuid
+        fromFoodId:
+          type: string
+        foodId:
+          type: string
+        name:
+          type: string
+        illustration:
+          type: string
+        quantity:
+          type: number
+          format: double
+        unit:
+          type: string
+          nullable: true
+        massKg:
+          type: number
+          format: double
+        grade:
+          $ref: "#/components/schemas/Grade"
+        totalCo2Kg:
+          type: number
+          format: double
+        savedCo2Kg:
+          type: number
+          format: double
+        savedShare:
+          type: number
+          format: double
+          description: From 0 to 1, of the item's footprint.
+        tip:
+          type: string
+        isClosest:
+          type: boolean
+          description: True for one option of each item. These make up the swap plan.
+        isBiggest:
+          type: boolean
+          description: True for one option of each item, which may also be the closest.
+    SwapOptions:
+      type: object
+      required:
+        - options
+        - totalCo2Kg
+        - massKg
+      properties:
+        options:
+          type: array
+          items:
+            $ref: "#/components/schemas/SwapOption"
+          description: Largest saving first.
+        totalCo2Kg:
+          type: number
+          format: double
+          description: Of the list's estimated items now, to preview a plan's total and
+            grade.
+        massKg:
+          type: number
+          format: double
+    CreateSwapRequest:
+      description: Takes foodId or productId.
+      type: object
+      required:
+        - id
+        - itemId
+      properties:
+        id:
+          type: string
+          format: uuid
+        itemId:
+          type: string
+          format: uuid
+        foodId:
+          type: string
+          maxLength: 100
+        productId:
+          type: string
+          maxLength: 100
+    Swap:
+      type: object
+      required:
+        - id
+        - userId
+        - listId
+        - itemId
+        - fromName
+        - toName
+        - fromFoodId
+        - toFoodId
+        - co2BeforeKg
+        - co2AfterKg
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+        listId:
+          type: string
+          format: uuid
+        itemId:
+          type: string
+          format: uuid
+          nullable: true
+        fromName:
+          type: string
+        toName:
+          type: string
+        fromFoodId:
+          type: string
+        toFoodId:
+          type: string
+        co2BeforeKg:
+          type: number
+          format: double
+        co2AfterKg:
+          type: number
+          format: double
+        createdAt:
+          type: string
+          format: date-time
+    ApplySwapPlanRequest:
+      type: object
+      required:
+        - id
+        - swaps
+      properties:
+        id:
+          type: string
+          format: uuid
+        swaps:
+          type: array
+          minItems: 1
+          maxItems: 300
+          items:
+            $ref: "#/components/schemas/CreateSwapRequest"
+    SwapPlan:
+      type: object
+      required:
+        - id
+        - swaps
+      properties:
+        id:
+          type: string
+          format: uuid
+        swaps:
+          type: array
+          items:
+            $ref: "#/components/schemas/Swap"
+    HiddenSwap:
+      type: object
+      required:
+        - from
+        - to
+      properties:
+        from:
+          $ref: "#/components/schemas/Food"
+        to:
+          $ref: "#/components/schemas/Food"
+    HiddenSwaps:
+      type: object
+      required:
+        - hiddenSwaps
+      properties:
+        hiddenSwaps:
+          type: array
+          items:
+            $ref: "#/components/schemas/HiddenSwap"
+  parameters:
+    ItemId:
+      name: itemId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    ListId:
+      name: listId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    IfNoneMatch:
+      name: If-None-Match
+      in: header
+      schema:
+        type: string
