@@ -12,7 +12,7 @@ function forbidImports(targets, sources) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['.cache', '**/.expo', '**/dist', 'android', 'ios', 'server', 'src/api/generated']),
+  globalIgnores(['.cache', '**/.expo', '**/dist', 'android', 'ios', 'server', 'src/*/generated']),
   expoConfig,
   {
     rules: {

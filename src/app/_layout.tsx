@@ -5,6 +5,8 @@ import { AppProviders } from '@/components/app/AppProviders';
 import { RootStack } from '@/components/app/RootStack';
 import { useAppStartup } from '@/hooks/useAppStartup';
 
+export { RootErrorBoundary as ErrorBoundary } from '@/components/app/RootErrorBoundary';
+
 void SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout(): ReactNode {

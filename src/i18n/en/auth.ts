@@ -1,1 +1,25 @@
-export const auth = {} as const;
+export const auth = {
+  appName: 'Punnet',
+  tagline: 'Grocery lists with a lighter footprint.',
+  hero: { avocado: 'Avocado', carrots: 'Carrots' },
+  email: {
+    label: 'Your e-mail',
+    invalid: 'Enter an e-mail address, like name@example.com.',
+    submit: 'Send me a code',
+    hint: 'No password needed. We’ll e-mail you a 6-digit code.',
+  },
+  pendingInvite: 'Sign in to join the list you’re invited to.',
+  code: {
+    title: 'Check your e-mail',
+    sentTo: 'We sent a 6-digit code to',
+    label: '6-digit code',
+    hint: 'It works for 10 minutes.',
+    incomplete: 'Enter the 6 digits from the e-mail.',
+    paste: 'Paste code',
+    nothingToPaste: 'Copy the code from the e-mail first.',
+    submit: 'Sign in',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in {{seconds}} s',
+    resent: 'A new code is on its way.',
+  },
+} as const;

@@ -6,6 +6,7 @@ export const errors = {
   notFound: 'We couldn’t find that.',
   unexpected: 'Something went wrong. Try again.',
   changeRejected: 'A change wasn’t saved. {{reason}}',
+  namedChangeRejected: '“{{name}}” wasn’t saved. {{reason}}',
   storageFailed:
     'This phone couldn’t save your changes. Keep Punnet open until you’re back online.',
   crash: {

@@ -9,6 +9,7 @@ export const errors: Translation<typeof english> = {
   notFound: 'Nous ne l’avons pas trouvé.',
   unexpected: 'Un problème est survenu. Réessayez.',
   changeRejected: 'Une modification n’a pas été enregistrée. {{reason}}',
+  namedChangeRejected: '« {{name}} » n’a pas été enregistré. {{reason}}',
   storageFailed:
     'Ce téléphone n’a pas pu enregistrer vos modifications. Gardez Punnet ouvert jusqu’au retour du réseau.',
   crash: {
