@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Services } from '@/services/types';
 
+import { fakeAnalysis } from './analysis';
 import { createFakeApi } from './api';
 import { createFakeGuideServices } from './guides';
 import { createFakeIdentityServices } from './identity';
@@ -35,6 +36,8 @@ export function createFakeServices(): Services {
       getLocale: () => ({ languageTag: 'en-GB', region: 'GB', timeZone: 'Europe/London' }),
       openSettings: async () => {},
     },
+    listSocket: { open: () => () => {} },
+    analysis: fakeAnalysis,
     ids: { createUuid: randomUUID },
     crashReporter: { reportError: () => {} },
     products: createFakeProductServices(),

@@ -1,3 +1,4 @@
+import { createListSocket } from '@/services/core/listSocket';
 import type { Services } from '@/services/types';
 
 const TOKEN_KEY = 'session.token';
@@ -22,6 +23,10 @@ export const browserStandIns = {
       };
     },
   },
+  // A browser cannot set headers on a WebSocket, so the token travels as a subprotocol.
+  listSocket: createListSocket(
+    (url, token) => new WebSocket(url, ['punnet.v1', `bearer.${token}`]),
+  ),
   shareSheet: {
     shareText: (text) => navigator.clipboard.writeText(text),
     shareFile: async ({ name, mimeType, content }) => {

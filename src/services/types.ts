@@ -1,5 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 
+import type { ShoppingList } from '@/api/generated';
+
 import type { GuideServices } from './guides/types';
 import type { IdentityServices } from './identity/types';
 import type { InstacartServices } from './instacart/types';
@@ -77,6 +79,23 @@ export interface IdGenerator {
   createUuid(): string;
 }
 
+export interface ListSocketHandlers {
+  onChange(): void;
+  /** Not called after the caller closes the socket. */
+  onClose(code: number): void;
+}
+
+export interface ListSocket {
+  open(
+    target: { baseUrl: string; listId: string; token: string },
+    handlers: ListSocketHandlers,
+  ): Unsubscribe;
+}
+
+export interface Analysis {
+  analyseList(listId: string): Promise<ShoppingList>;
+}
+
 export interface CrashReporter {
   reportError(error: unknown): void;
 }
@@ -94,6 +113,8 @@ export interface Services {
   device: Device;
   ids: IdGenerator;
   crashReporter: CrashReporter;
+  listSocket: ListSocket;
+  analysis: Analysis;
   products: ProductServices;
   guides: GuideServices;
   recipes: RecipeServices;

@@ -9,9 +9,9 @@ import { createUserScope } from '@/stores/userScope';
 export function UserScopeProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
   const userId = useOptionalUser()?.id ?? null;
-  const scope = useMemo(() => createUserScope(services, userId), [services, userId]);
+  const scope = useMemo(() => createUserScope(services, userId ?? 'anonymous'), [services, userId]);
 
-  useEffect(() => scope.start(), [scope]);
+  useEffect(() => (userId ? scope.start() : undefined), [scope, userId]);
 
   return (
     <UserScopeContext value={scope}>

@@ -2,7 +2,9 @@ import { revokeSession } from '@/api/generated';
 import { useServices } from '@/services/context';
 import { clearStorage } from '@/services/storage';
 import { endSession, useSessionStore } from '@/stores/session';
+import { countUnsentWrites } from '@/sync/selectors';
 
+import { useSyncState } from '../lists/useListSync';
 import { useUserScope } from './userScope';
 
 interface SignOut {
@@ -16,10 +18,11 @@ export function useSignOut(): SignOut {
   const services = useServices();
   const scope = useUserScope();
   return {
-    unsentChangeCount: 0,
+    unsentChangeCount: useSyncState(countUnsentWrites),
     signOut: async () => {
       const { token } = useSessionStore.getState();
       void revokeSession({ auth: token ?? undefined, throwOnError: false });
+      scope.listSync.stop();
       await endSession(services);
       await clearStorage(scope.storage);
     },

@@ -5,7 +5,8 @@ export const errors = {
   malformed: "Couldn't generate, try again",
   notFound: 'We couldn’t find that.',
   unexpected: 'Something went wrong. Try again.',
-  changeRejected: 'A change wasn’t saved. {{reason}}',
+  changeRejected_one: 'A change wasn’t saved. {{reason}}',
+  changeRejected_other: '{{count}} changes weren’t saved. {{reason}}',
   namedChangeRejected: '“{{name}}” wasn’t saved. {{reason}}',
   storageFailed:
     'This phone couldn’t save your changes. Keep Punnet open until you’re back online.',

@@ -8,7 +8,8 @@ export const errors: Translation<typeof english> = {
   malformed: 'Génération impossible, réessayez',
   notFound: 'Nous ne l’avons pas trouvé.',
   unexpected: 'Un problème est survenu. Réessayez.',
-  changeRejected: 'Une modification n’a pas été enregistrée. {{reason}}',
+  changeRejected_one: 'Une modification n’a pas été enregistrée. {{reason}}',
+  changeRejected_other: '{{count}} modifications n’ont pas été enregistrées. {{reason}}',
   namedChangeRejected: '« {{name}} » n’a pas été enregistré. {{reason}}',
   storageFailed:
     'Ce téléphone n’a pas pu enregistrer vos modifications. Gardez Punnet ouvert jusqu’au retour du réseau.',

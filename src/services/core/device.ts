@@ -19,6 +19,8 @@ import type {
   ShareSheet,
   TokenStore,
 } from '../types';
+import { httpAnalysis } from './analysis';
+import { createListSocket } from './listSocket';
 
 const TOKEN_KEY = 'session.token';
 
@@ -90,5 +92,7 @@ export const coreDeviceServices = {
   shareSheet,
   browser,
   device,
+  listSocket: createListSocket(),
+  analysis: httpAnalysis,
   ids: { createUuid: randomUUID },
 };
