@@ -18,6 +18,7 @@ export function buildItem(overrides: Partial<ListItem> = {}): ListItem {
     quantity: 0.5,
     unit: 'kilogram',
     isAmountAssumed: false,
+    packageSize: null,
     foodId: 'beef-mince',
     foodName: 'Beef mince',
     productId: null,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { OverlayProvider } from '@/components/ui';
 import { useThemePreference } from '@/hooks/useThemePreference';
 import { ThemeProvider } from '@/theme';
 
@@ -13,7 +14,9 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <UserScopeProvider>
-          <ThemeProvider preference={themePreference}>{children}</ThemeProvider>
+          <ThemeProvider preference={themePreference}>
+            <OverlayProvider>{children}</OverlayProvider>
+          </ThemeProvider>
         </UserScopeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -50,6 +50,7 @@ export function createPlaceholderItem(write: WriteOfType<'addItem'>, author: Aut
     quantity: write.item.quantity ?? null,
     unit: write.item.unit ?? null,
     isAmountAssumed: false,
+    packageSize: null,
     foodId: write.item.foodId ?? null,
     foodName: null,
     productId: write.item.productId ?? null,
