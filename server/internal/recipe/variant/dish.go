@@ -1,0 +1,83 @@
+package variant
+
+import (
+	_ "embed"
+	"regexp"
+	"slices"
+	"strings"
+	"sync"
+
+	"github.com/goccy/go-yaml"
+
+	"punnet/server/internal/catalog"
+	"punnet/server/internal/quantity"
+)
+
+// maxReplaceableEggCount is the most eggs that a binder can replace; more than that carry the structure.
+const maxReplaceableEggCount = 3
+
+//go:embed dishes.yaml
+var dishesYAML []byte
+
+// dish is an entry of dishes.yaml.
+type dish struct {
+	Words        []string        `yaml:"words"`
+	Illustration string          `yaml:"illustration"`
+	Kind         catalog.Dish    `yaml:"kind"`
+	KeptGroups   []catalog.Group `yaml:"keep"`
+}
+
+var loadDishes = sync.OnceValue(func() []dish {
+	var dishes []dish
+	if err := yaml.UnmarshalWithOptions(dishesYAML, &dishes, yaml.Strict()); err != nil {
+		panic(err)
+	}
+	for _, dish := range dishes {
+		for index, phrase := range dish.Words {
+			dish.Words[index] = normalizePhrase(phrase)
+		}
+	}
+	return dishes
+})
+
+var (
+	// accompaniment starts the part of a title that names a side, as in "Steak with salad".
+	accompaniment = regexp.MustCompile(`(?i) (?:with|on|avec|et sa|et son|et ses|sur) `)
+	simmeringStep = regexp.MustCompile(`(?i)simmer|mijot`)
+	whippingStep  = regexp.MustCompile(`(?i)\bwhip|peaks|en neige|chantilly`)
+)
+
+// normalizePhrase pads with spaces, so that a substring is a sequence of whole words.
+func normalizePhrase(phrase string) string {
+	return " " + catalog.NormalizeName(strings.ReplaceAll(phrase, "-", " ")) + " "
+}
+
+// classifyDish reads the title, and where that gives no kind, the steps.
+func classifyDish(title string, steps []string) dish {
+	mainTitle := normalizePhrase(accompaniment.Split(title, 2)[0])
+	var result dish
+	for _, candidate := range loadDishes() {
+		if slices.ContainsFunc(candidate.Words, func(phrase string) bool { return strings.Contains(mainTitle, phrase) }) {
+			result = candidate
+			break
+		}
+	}
+	if result.Kind == "" && slices.ContainsFunc(steps, simmeringStep.MatchString) {
+		result.Kind = catalog.DishSauce
+	}
+	if slices.ContainsFunc(steps, whippingStep.MatchString) {
+		result.KeptGroups = slices.Concat(result.KeptGroups, []catalog.Group{catalog.GroupEgg, catalog.GroupButterCream})
+	}
+	return result
+}
+
+// allowsSwapping reports whether the dish still cooks without ingredient.
+func (d dish) allowsSwapping(ingredient Ingredient) bool {
+	if ingredient.Food == nil || ingredient.Amount.Quantity == 0 || slices.Contains(d.KeptGroups, ingredient.Food.Group) {
+		return false
+	}
+	if ingredient.Food.Group == catalog.GroupEgg {
+		return d.Kind == catalog.DishBaking && ingredient.Amount.Unit == quantity.NoUnit && ingredient.Amount.Quantity <= maxReplaceableEggCount
+	}
+	return true
+}
