@@ -19,6 +19,10 @@ import (
 	"punnet/server/internal/recipe/extract"
 )
 
+func init() {
+	rootCommand.AddCommand(newParseRecipeCommand())
+}
+
 func newParseRecipeCommand() *cobra.Command {
 	var localeTag string
 	command := &cobra.Command{

@@ -6,12 +6,19 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"punnet/server/dev/standin/s3standin"
 	"punnet/server/internal/platform/objectstore"
-	"punnet/server/internal/platform/objectstore/objectstoretest"
 )
 
+func startServer(t *testing.T) *s3standin.Server {
+	server, err := s3standin.Start(t.TempDir())
+	require.NoError(t, err)
+	t.Cleanup(func() { assert.NoError(t, server.Close()) })
+	return server
+}
+
 func TestGetObjectReturnsStoredContent(t *testing.T) {
-	store := objectstore.New(objectstoretest.NewServer(t).Config)
+	store := objectstore.New(startServer(t).Config)
 	require.NoError(t, store.PutObject(t.Context(), "images/a", "image/jpeg", []byte("pixels")))
 
 	content, err := store.GetObject(t.Context(), "images/a")
@@ -21,7 +28,7 @@ func TestGetObjectReturnsStoredContent(t *testing.T) {
 }
 
 func TestGetObjectReportsDeletedObjectAsNotFound(t *testing.T) {
-	store := objectstore.New(objectstoretest.NewServer(t).Config)
+	store := objectstore.New(startServer(t).Config)
 	require.NoError(t, store.PutObject(t.Context(), "images/a", "image/jpeg", []byte("pixels")))
 	require.NoError(t, store.DeleteObject(t.Context(), "images/a"))
 
@@ -31,7 +38,7 @@ func TestGetObjectReportsDeletedObjectAsNotFound(t *testing.T) {
 }
 
 func TestGetObjectDoesNotReportOutageAsNotFound(t *testing.T) {
-	server := objectstoretest.NewServer(t)
+	server := startServer(t)
 	server.IsUnavailable.Store(true)
 
 	_, err := objectstore.New(server.Config).GetObject(t.Context(), "images/a")
@@ -41,7 +48,7 @@ func TestGetObjectDoesNotReportOutageAsNotFound(t *testing.T) {
 }
 
 func TestDeleteObjectAcceptsMissingKey(t *testing.T) {
-	store := objectstore.New(objectstoretest.NewServer(t).Config)
+	store := objectstore.New(startServer(t).Config)
 
 	assert.NoError(t, store.DeleteObject(t.Context(), "images/missing"))
 }

@@ -14,8 +14,8 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"punnet/server/dev/standin/recipesite"
 	"punnet/server/internal/platform/safehttp"
-	"punnet/server/internal/platform/safehttp/safehttptest"
 )
 
 func fetchURL(t *testing.T, transport http.RoundTripper, rawURL string) (safehttp.Response, error) {
@@ -49,18 +49,15 @@ func TestIsPublicAddressAcceptsNeighborsOfPrivateRanges(t *testing.T) {
 func TestPublicTransportSendsNoRequestToLoopbackServer(t *testing.T) {
 	var requestCount atomic.Int32
 	server := startServer(t, func(http.ResponseWriter, *http.Request) { requestCount.Add(1) })
-	transport := safehttptest.Transport{
-		Host:     "recipes.example",
-		Handler:  http.RedirectHandler(server.URL, http.StatusFound),
-		Fallback: safehttp.NewPublicTransport(),
-	}
+	site := recipesite.New()
+	site.Handle("/redirect", http.RedirectHandler(server.URL, http.StatusFound))
 	for name, rawURL := range map[string]string{
 		"directly":    server.URL,
 		"by DNS name": strings.Replace(server.URL, "127.0.0.1", "localhost", 1),
-		"by redirect": "https://recipes.example/soup",
+		"by redirect": "https://recipes.example/redirect",
 	} {
 		t.Run(name, func(t *testing.T) {
-			_, err := fetchURL(t, transport, rawURL)
+			_, err := fetchURL(t, site, rawURL)
 
 			require.ErrorIs(t, err, safehttp.ErrNonPublicAddress)
 			assert.Zero(t, requestCount.Load())

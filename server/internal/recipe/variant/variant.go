@@ -34,8 +34,8 @@ type Input struct {
 	Lines       []Line
 	Steps       []string
 	Locale      locale.Locale
-	Exclusions  []catalog.Exclusion
-	HiddenSwaps []footprint.SwapKey
+	// SwapFilter holds the reader's exclusions and hidden swaps.
+	SwapFilter footprint.SwapFilter
 }
 
 // Variant is one version of a recipe. Every variant has the same number of ingredients, in the same order.
@@ -117,7 +117,8 @@ type replacement struct {
 
 // findReplacements returns the closest and the lightest replacement of each food that has any.
 func findReplacements(ingredients []Ingredient, dish dish, input Input) (closest, lightest []replacement) {
-	filter := footprint.SwapFilter{Exclusions: input.Exclusions, Hidden: input.HiddenSwaps, IsRecipe: true, Dish: dish.Kind}
+	filter := input.SwapFilter
+	filter.IsRecipe, filter.Dish = true, dish.Kind
 	var sourceFoods []*catalog.Food
 	candidatesByFood := map[*catalog.Food][]replacement{}
 	for index, ingredient := range ingredients {
