@@ -30,10 +30,10 @@ const (
 
 // Input is a recipe and the preferences of its reader.
 type Input struct {
-	Title       string
-	Lines       []Line
-	Steps       []string
-	Locale      locale.Locale
+	Title  string
+	Lines  []Line
+	Steps  []string
+	Locale locale.Locale
 	// SwapFilter holds the reader's exclusions and hidden swaps.
 	SwapFilter footprint.SwapFilter
 }
