@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"regexp"
 	"strconv"
 	"strings"
 
@@ -11,10 +12,12 @@ import (
 	"gorm.io/gorm"
 
 	"punnet/server/internal/account"
-	"punnet/server/internal/catalog"
 	"punnet/server/internal/recipe/cook"
 	"punnet/server/internal/recipe/variant"
+	"punnet/server/internal/textfold"
 )
+
+var pluralEnding = regexp.MustCompile(`(\pL{3}o)es$|(\pL{3})s$`)
 
 // Summary is a recipe with its variants, as computed for its owner's current settings.
 type Summary struct {
@@ -54,8 +57,9 @@ func (s *Service) GetRecipe(ctx context.Context, user account.User, id uuid.UUID
 // ListRecipes returns the user's recipes whose title or ingredients hold every word of the search, newest first.
 func (s *Service) ListRecipes(ctx context.Context, user account.User, query PageQuery) (Page, error) {
 	matches := s.Database.WithContext(ctx).Model(&Record{}).Where("user_id = ?", user.ID)
-	for word := range strings.FieldsSeq(catalog.NormalizeName(query.SearchText)) {
-		matches = matches.Where("strpos(search_text, ?) > 0", word)
+	for word := range strings.FieldsSeq(textfold.Fold(query.SearchText)) {
+		// Without its plural ending, "onions" also finds "1 onion".
+		matches = matches.Where("strpos(search_text, ?) > 0", pluralEnding.ReplaceAllString(word, "$1$2"))
 	}
 	matches = matches.Session(&gorm.Session{})
 	var totalCount int64

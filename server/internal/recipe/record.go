@@ -10,10 +10,10 @@ import (
 	"github.com/google/uuid"
 
 	"punnet/server/internal/account"
-	"punnet/server/internal/catalog"
 	"punnet/server/internal/locale"
 	"punnet/server/internal/recipe/extract"
 	"punnet/server/internal/recipe/variant"
+	"punnet/server/internal/textfold"
 )
 
 // Limits of a recipe. The contract and ErrTooLong state the same numbers.
@@ -113,9 +113,7 @@ func (r *Record) normalize() error {
 	if len(steps) > maxStepCount || hasLongLine || hasLongStep {
 		return ErrTooLong
 	}
-	// The normalized text matches without accents or plurals, and the plain text matches a partly typed word.
-	text := strings.Join(searchTexts, " ")
-	r.Lines, r.Steps, r.SearchText = lines, steps, catalog.NormalizeName(text)+" "+strings.ToLower(text)
+	r.Lines, r.Steps, r.SearchText = lines, steps, textfold.Fold(strings.Join(searchTexts, " "))
 	return nil
 }
 

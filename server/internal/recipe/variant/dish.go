@@ -6,6 +6,7 @@ import (
 	"slices"
 	"strings"
 	"sync"
+	"unicode"
 
 	"github.com/goccy/go-yaml"
 
@@ -43,16 +44,21 @@ var loadDishes = sync.OnceValue(func() []dish {
 var (
 	// accompaniment starts the part of a title that names a side, as in "Steak with salad".
 	accompaniment = regexp.MustCompile(`(?i) (?:with|on|avec|et sa|et son|et ses|sur) `)
+	shapingStep   = regexp.MustCompile(`(?i)patties|meatballs|into (?:\S+ ){0,2}balls|boulettes`)
 	simmeringStep = regexp.MustCompile(`(?i)simmer|mijot`)
 	whippingStep  = regexp.MustCompile(`(?i)\bwhip|peaks|en neige|chantilly`)
 )
 
 // normalizePhrase pads with spaces, so that a substring is a sequence of whole words.
 func normalizePhrase(phrase string) string {
-	return " " + catalog.NormalizeName(strings.ReplaceAll(phrase, "-", " ")) + " "
+	words := strings.FieldsFunc(phrase, func(character rune) bool { return !unicode.IsLetter(character) })
+	for index, word := range words {
+		words[index] = catalog.NormalizeName(word)
+	}
+	return " " + strings.Join(words, " ") + " "
 }
 
-// classifyDish reads the title, and where that gives no kind, the steps.
+// classifyDish reads the title, then the techniques in the steps.
 func classifyDish(title string, steps []string) dish {
 	mainTitle := normalizePhrase(accompaniment.Split(title, 2)[0])
 	var result dish
@@ -62,7 +68,10 @@ func classifyDish(title string, steps []string) dish {
 			break
 		}
 	}
-	if result.Kind == "" && slices.ContainsFunc(steps, simmeringStep.MatchString) {
+	switch {
+	case result.Kind != catalog.DishBaking && slices.ContainsFunc(steps, shapingStep.MatchString):
+		result.Kind = catalog.DishPatty
+	case result.Kind == "" && slices.ContainsFunc(steps, simmeringStep.MatchString):
 		result.Kind = catalog.DishSauce
 	}
 	if slices.ContainsFunc(steps, whippingStep.MatchString) {
