@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"punnet/server/internal/catalog"
 	"punnet/server/internal/locale"
 )
 
@@ -32,4 +33,13 @@ type User struct {
 // GetLocale returns the user's language and region.
 func (u User) GetLocale() locale.Locale {
 	return locale.Locale{Language: u.Language, Region: u.Region}
+}
+
+// GetExclusions returns the user's "Never suggest" settings.
+func (u User) GetExclusions() []catalog.Exclusion {
+	exclusions := make([]catalog.Exclusion, len(u.Exclusions))
+	for index, name := range u.Exclusions {
+		exclusions[index] = catalog.Exclusion(name)
+	}
+	return exclusions
 }

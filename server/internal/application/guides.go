@@ -1,8 +1,17 @@
 package application
 
-// GuideFeature holds the guide services.
-type GuideFeature struct{}
+import (
+	"punnet/server/internal/guide"
+	"punnet/server/internal/httpapi"
+)
 
-func (a *Application) wireGuides() error {
-	return nil
+// GuideFeature holds the guide service.
+type GuideFeature struct {
+	Guides *guide.Service
+}
+
+func (a *Application) wireGuides() (err error) {
+	a.Guides, err = guide.NewService(a.Database, a.Clock, a.Limiter)
+	a.handlers.GuideHandler = httpapi.GuideHandler{Guides: a.Guides}
+	return err
 }

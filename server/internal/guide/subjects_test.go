@@ -1,0 +1,24 @@
+package guide
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"punnet/server/internal/locale"
+)
+
+func TestEveryTopicNameResolvesToItsTopic(t *testing.T) {
+	service, err := NewService(nil, nil, nil)
+	require.NoError(t, err)
+
+	for _, topic := range service.knowledge.Topics {
+		for _, tag := range []string{"en-US", "fr-FR"} {
+			userLocale := locale.Parse(tag)
+			name := topic.Name.In(userLocale.Language)
+
+			assert.Equal(t, topic.TypicalFoodID, service.resolveQuery(name, userLocale).ID, "%s in %s", name, tag)
+		}
+	}
+}
