@@ -7,8 +7,11 @@ import (
 	"punnet/server/internal/quantity"
 )
 
-// TapWaterID identifies tap water, which has no mass in a recipe.
-const TapWaterID = "tap-water"
+// Ids of the foods that "water" can mean: tap water in a recipe, where it has no mass, and bottled water on a list.
+const (
+	TapWaterID     = "tap-water"
+	BottledWaterID = "bottled-water"
+)
 
 // DefaultIllustration is the illustration of an item that matches no food.
 const DefaultIllustration = "basket"

@@ -72,7 +72,7 @@ func (m *matcher) findHeadIn(words []word, language locale.Language) head {
 			anchor = step
 		}
 		found := m.findLongestAlias(words, anchor, language)
-		found.isWeak = found.end-found.start == 1 && words[anchor].is(classSkippable)
+		found.isWeak = found.food != nil && found.end-found.start == 1 && words[anchor].is(classSkippable)
 		if found.food != nil && !found.isWeak {
 			return found
 		}
@@ -109,13 +109,21 @@ func (m *matcher) findLongestAlias(words []word, anchor int, language locale.Lan
 	return head{}
 }
 
-// toolVerbs start the French name of a tool for a food: "presse-ail", "grille-pain".
-var toolVerbs = strings.Fields("coupe presse porte casse vide ouvre chauffe grille lave tire hache moulin rape cuit pese")
+// findHouseholdGood finds a household good that starts the name, whatever
+// follows it: "batteries AA". It has no figures, so a wrong one costs little.
+func (m *matcher) findHouseholdGood() *Food {
+	for length := min(maxAliasWordCount, len(m.words)-1); length > 0; length-- {
+		if found := m.findAlias(m.words[:length], m.language); found != nil && found.food.Group == GroupNonFood {
+			return found.food
+		}
+	}
+	return nil
+}
 
 // findHeadAfterBrand reads "Président beurre doux". A link word rules a brand out: "pelle à tarte".
 func (m *matcher) findHeadAfterBrand(words []word) head {
 	for index, current := range words {
-		if _, isKnown := m.index.languagesByStem[current.stem]; isKnown || current.class != 0 || slices.Contains(toolVerbs, current.text) {
+		if _, isKnown := m.index.languagesByStem[current.stem]; isKnown || current.class != 0 {
 			break
 		}
 		if rest := words[index+1:]; len(rest) > 0 && !rest[0].is(classLink) {

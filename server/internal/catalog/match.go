@@ -30,7 +30,10 @@ func (c *Catalog) MatchLine(line quantity.Line, userLocale locale.Locale) *Food 
 		language: userLocale.Language,
 	}
 	nameMatcher.annotateWords()
-	return nameMatcher.matchClauses()
+	if food := nameMatcher.matchClauses(); food != nil {
+		return food
+	}
+	return nameMatcher.findHouseholdGood()
 }
 
 // matcher matches one name. It splits the name into clauses, finds the head of
@@ -53,7 +56,7 @@ func (m *matcher) annotateWords() {
 	for index, current := range m.words {
 		languages, isKnown := m.index.languagesByStem[current.stem]
 		if !isKnown && current.class == 0 && !m.isCompoundPart(index) {
-			m.words[index] = m.index.speller.correctWord(current)
+			m.words[index] = m.interpretUnknownWord(current)
 			languages = m.index.languagesByStem[m.words[index].stem]
 		}
 		if current.stem != "" && languages.isEnglish != languages.isFrench && languages.isFrench != (m.language == locale.French) {
@@ -68,6 +71,18 @@ func (m *matcher) annotateWords() {
 	if foreignLead > 0 {
 		m.language = getOtherLanguage(m.language)
 	}
+}
+
+// interpretUnknownWord reads an English participle or adverb as a preparation, and corrects any other word.
+func (m *matcher) interpretUnknownWord(unknown word) word {
+	const minParticipleLength = 6
+	corrected := m.index.speller.correctWord(unknown)
+	isParticiple := len(unknown.text) >= minParticipleLength && hasAnySuffix(unknown.text, "ed", "ly") && !hasAnySuffix(unknown.text, "eed", "lly")
+	if isParticiple && (!corrected.is(classCorrected) || strings.HasPrefix(unknown.text, corrected.stem)) {
+		unknown.class = classPreparation
+		return unknown
+	}
+	return corrected
 }
 
 // isCompoundPart reports whether a word forms a known one with a neighbor, as in "chick peas".
@@ -100,12 +115,24 @@ func (m *matcher) matchClauses() *Food {
 			return whole.food
 		}
 	}
+	clauses = joinAlternatives(clauses)
 	for index, clause := range clauses {
-		if found := m.matchClause(clause); found.food != nil {
+		found := m.matchClause(clause)
+		// In "green, unripe bananas" the first clause describes the second.
+		describesNext := found.isWeak && found.getNoun().is(classDescriptor) && index+1 < len(clauses)
+		if found.food != nil && !describesNext {
 			return m.refineFood(found, clauses[index+1:])
 		}
 	}
 	return nil
+}
+
+// joinAlternatives makes one clause of "chicken, veal or vegetable stock".
+func joinAlternatives(clauses [][]word) [][]word {
+	if len(clauses) < 2 || len(clauses[1]) < 3 || !clauses[1][1].is(classConjunction) || clauses[1][0].is(classSkippable) {
+		return clauses
+	}
+	return append([][]word{slices.Concat(clauses[0], []word{newWord("or")}, clauses[1])}, clauses[2:]...)
 }
 
 // splitClauses returns the runs of words between commas, then those in parentheses.
@@ -147,7 +174,7 @@ func (m *matcher) matchClause(words []word) head {
 	if words[splitIndex].is(classPreposition) {
 		// In "ready to eat apricots" the preposition is part of a descriptor.
 		isDescriptor := len(before) > 0 && !slices.ContainsFunc(before, func(current word) bool { return !current.is(classSkippable) })
-		if first.food == nil && isDescriptor {
+		if isDescriptor && (first.food == nil || first.getNoun().is(classDescriptor)) {
 			return m.matchClause(after)
 		}
 		return first

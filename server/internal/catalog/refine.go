@@ -5,7 +5,6 @@ import (
 	"strings"
 
 	"punnet/server/internal/locale"
-	"punnet/server/internal/quantity"
 )
 
 // refineFood lets the words around a head select a more exact food, or refuse it.
@@ -13,7 +12,8 @@ func (m *matcher) refineFood(found head, laterClauses [][]word) *Food {
 	others := found.listOtherWords()
 	for _, clause := range laterClauses {
 		// A clause of one word qualifies the food: "beans, black", "milk (oat)".
-		if len(clause) == 1 {
+		// In "rice, cooked" the cooking comes after the weighing.
+		if len(clause) == 1 && clause[0].state != stateCooked {
 			others = append(others, clause[0])
 		}
 	}
@@ -27,7 +27,10 @@ func (m *matcher) refineFood(found head, laterClauses [][]word) *Food {
 	if food, isImitation := m.findImitation(found, others); isImitation {
 		return food
 	}
-	found = m.applyModifier(found, others)
+	if len(others) >= 2 && others[0].stem == "cream" && others[1].text == "of" {
+		return m.findFoodByName(joinStems(found.getWords()) + " soup")
+	}
+	found = m.applyModifier(m.applyUnit(found), others)
 	if found.food == nil {
 		return nil
 	}
@@ -41,10 +44,7 @@ func (m *matcher) extendHead(found head, others []word) (extended head, remainin
 		if other.stem == "" || other.is(classPreparation|classNegated|classPart) || other.state != stateNone {
 			continue
 		}
-		joined := slices.Concat([]word{other}, found.getWords())
-		if found.language == locale.French {
-			joined = slices.Concat(found.getWords(), []word{other})
-		}
+		joined := joinQualifier(found.getWords(), other, found.language)
 		if longer := m.findAlias(joined, found.language); longer != nil {
 			found = head{food: longer.food, words: joined, end: len(joined), language: found.language}
 			return m.extendHead(found, slices.Concat(others[:index], others[index+1:]))
@@ -55,6 +55,9 @@ func (m *matcher) extendHead(found head, others []word) (extended head, remainin
 
 // isInedible reports whether the name is a product for pets, the body or the home: "dog biscuits", "saumon pour chat".
 func (m *matcher) isInedible(found head, others []word) bool {
+	if len(others) > 0 && m.language == locale.French && others[0] == m.words[0] && slices.Contains(toolVerbs, others[0].text) {
+		return true
+	}
 	for index, other := range others {
 		// "hand" and "sun" also start descriptors: "hand cooked", "sun ripened".
 		isDescriptor := index+1 < len(others) && strings.HasSuffix(others[index+1].text, "ed")
@@ -94,7 +97,10 @@ func (m *matcher) findImitation(found head, others []word) (food *Food, isImitat
 }
 
 func (m *matcher) findPlantBasedForm(found head) *Food {
-	names := append([]string{joinStems(found.getWords()), found.getNoun().stem}, found.food.EnglishNames...)
+	names := append([]string{joinStems(found.getWords())}, found.food.EnglishNames...)
+	if isAnimalGroup(found.food.Group) {
+		names = append(names, found.getNoun().stem)
+	}
 	for _, name := range names {
 		for _, qualifier := range []string{"vegan ", "plant-based ", "vegetarian ", "veggie ", "dairy-free "} {
 			if food := m.findFoodByName(qualifier + name); food != nil {
@@ -111,79 +117,4 @@ func isFleshGroup(group Group) bool {
 
 func isAnimalGroup(group Group) bool {
 	return isFleshGroup(group) || slices.Contains([]Group{GroupEgg, GroupMilk, GroupCheese, GroupButterCream, GroupYogurt}, group)
-}
-
-// findModifier returns the food that the other words name, nearest to the head first.
-func (m *matcher) findModifier(others []word, language locale.Language) head {
-	for step := range others {
-		anchor := len(others) - 1 - step
-		if language == locale.French {
-			anchor = step
-		}
-		isFlavor := anchor+1 < len(others) && strings.HasPrefix(others[anchor+1].text, "flavo")
-		if others[anchor].is(classSkippable) || isFlavor {
-			continue
-		}
-		if modifier := m.findLongestAlias(others, anchor, language); modifier.food != nil {
-			return modifier
-		}
-	}
-	return head{}
-}
-
-// applyModifier handles a modifier that says what the head is made of or which
-// kind it is. Any other modifier is a flavor, and the head stands.
-func (m *matcher) applyModifier(found head, others []word) head {
-	noun, headGroup := found.getNoun(), found.food.Group
-	modifier := m.findModifier(others, found.language)
-	if noun.stem == "pepper" && found.end-found.start == 1 {
-		return m.resolvePepper(found, modifier)
-	}
-	if modifier.food == nil {
-		return found
-	}
-	modifierGroup := modifier.food.Group
-	isPlant := modifierGroup == GroupVegetable || modifierGroup == GroupLegumeTofu
-	isPlantStaple := modifierGroup == GroupNutSeed || modifierGroup == GroupGrainBreadPasta || modifierGroup == GroupLegumeTofu
-	isBareNoun := found.end-found.start == 1
-	switch {
-	case isBareNoun && noun.is(classGeneric) && modifierGroup == headGroup,
-		isFleshGroup(headGroup) && isFleshGroup(modifierGroup) && modifierGroup != headGroup,
-		isFleshGroup(headGroup) && (modifierGroup == GroupLegumeTofu || (isPlant && noun.is(classCut))):
-		return modifier
-	case !isBareNoun:
-		return found
-	}
-	switch noun.stem {
-	case "milk", "lait", "cream":
-		if isPlantStaple {
-			found.food = m.findPlantBasedForm(found)
-		}
-	case "butter", "beurre":
-		if modifierGroup == GroupNutSeed {
-			found.food = m.findFoodByName("nut butter")
-		} else if isPlantStaple || modifierGroup == GroupFruit || modifierGroup == GroupChocolateSweets {
-			return head{}
-		}
-	case "flour", "farine", "rice", "noodle":
-		if modifierGroup == GroupNutSeed || isPlant {
-			return modifier
-		}
-	case "juice", "jus", "water", "eau":
-		if modifierGroup != GroupFruit {
-			return head{}
-		}
-	}
-	return found
-}
-
-// resolvePepper tells the spice from the vegetable: "2 peppers" and "1 jalapeño pepper" are not the spice.
-func (m *matcher) resolvePepper(found, modifier head) head {
-	if modifier.food != nil && (strings.Contains(modifier.food.ID, "pepper") || strings.Contains(modifier.food.ID, "chili") || modifier.food.Group == GroupVegetable) {
-		return modifier
-	}
-	if found.getNoun().text == "peppers" || (m.amount.Quantity > 0 && m.amount.Unit == quantity.NoUnit) {
-		found.food = m.findFoodByName("bell pepper")
-	}
-	return found
 }

@@ -60,7 +60,7 @@ func (s *speller) correctWord(typed word) word {
 		return typed
 	}
 	best := typed
-	for _, spelling := range slices.Compact([]string{typed.text, typed.stem}) {
+	for _, spelling := range slices.Compact([]string{typed.text, strings.TrimSuffix(typed.text, "s"), typed.stem}) {
 		for offset := 1; offset <= len(spelling); offset++ {
 			for _, candidate := range s.spellingsByDeletion[spelling[:offset]+spelling[min(offset+1, len(spelling)):]] {
 				if !isTypingError(spelling, candidate) {
@@ -68,6 +68,7 @@ func (s *speller) correctWord(typed word) word {
 				}
 				if corrected := newWord(s.wordsBySpelling[candidate]); s.countsByStem[corrected.stem] > s.countsByStem[best.stem] {
 					best = corrected
+					best.class |= classCorrected
 				}
 			}
 		}

@@ -12,7 +12,7 @@ var similarStates = map[state][]state{
 	statePowder: {statePowder, stateGround, stateDried},
 	stateSeed:   {stateSeed, stateGround},
 	stateDried:  {stateDried, stateGround},
-	stateCooked: {stateCooked, stateCanned},
+	stateFlaked: {stateFlaked, stateDried},
 }
 
 // applyState returns the form of the head's food that the state words or the unit ask for.
@@ -20,10 +20,10 @@ func (m *matcher) applyState(found head, others []word) *Food {
 	food, key := found.food, joinStems(found.getWords())
 	isStated := slices.ContainsFunc(found.getWords(), func(current word) bool { return current.state != stateNone })
 	for _, other := range others {
-		if other.state == stateNone || isMinced(other, food) || (other.state == stateCooked && food.Group != GroupLegumeTofu) {
+		if other.state == stateNone || isMinced(other, food) {
 			continue
 		}
-		if variant := m.findSimilarVariant(food, key, other.state); variant != nil {
+		if variant := m.findStatedVariant(found, other.state); variant != nil {
 			return variant
 		}
 		if !keepsIntensity(food, other.state) {
@@ -31,7 +31,7 @@ func (m *matcher) applyState(found head, others []word) *Food {
 		}
 		isStated = isStated || other.state == stateFresh
 	}
-	if food.Group == GroupFruit && slices.ContainsFunc(others, func(other word) bool { return other.stem == "leaf" || other.stem == "feuille" }) {
+	if slices.ContainsFunc(others, func(other word) bool { return isOtherProduct(other, food) }) {
 		return nil
 	}
 	if !isStated || m.amount.Unit == quantity.Can {
@@ -40,6 +40,31 @@ func (m *matcher) applyState(found head, others []word) *Food {
 		}
 	}
 	return food
+}
+
+// findStatedVariant returns the head's food in a state that the name gives. If
+// the state changes the intensity, the noun alone may name it: "dried wild
+// mushrooms" are dried mushrooms.
+func (m *matcher) findStatedVariant(found head, foodState state) *Food {
+	if foodState == stateCooked && found.food.Group == GroupLegumeTofu {
+		foodState = stateCanned
+	}
+	if variant := m.findSimilarVariant(found.food, joinStems(found.getWords()), foodState); variant != nil {
+		return variant
+	}
+	if foodState == stateCooked || !keepsIntensity(found.food, foodState) {
+		if variant := m.findSimilarVariant(found.food, found.getNoun().stem, foodState); variant != nil && variant.Group == found.food.Group {
+			return variant
+		}
+	}
+	return nil
+}
+
+// isOtherProduct reports whether a part is not bought as the food itself: "lime leaves", "pork rinds".
+func isOtherProduct(part word, food *Food) bool {
+	isLeaf := part.stem == "leaf" || part.stem == "feuille"
+	isOffal := part.stem == "rind" || part.stem == "heart" || part.stem == "head" || part.stem == "tete"
+	return (isLeaf && food.Group == GroupFruit) || (isOffal && isFleshGroup(food.Group))
 }
 
 // isMinced reports whether "minced" or "haché" is kitchen work, as it is for anything but meat.
@@ -64,8 +89,8 @@ func (m *matcher) findSimilarVariant(food *Food, key string, foodState state) *F
 // has no entry. Drying concentrates a watery food several times over.
 func keepsIntensity(food *Food, foodState state) bool {
 	isWatery := food.Aisle == AisleProduce || food.Aisle == AisleDairyEggs || food.Aisle == AisleMeatFish
-	isConcentrated := foodState == stateDried || foodState == statePowder || (foodState == stateSeed && food.Group != GroupFruit)
-	return !isWatery || !isConcentrated || (foodState == stateDried && isAnimalGroup(food.Group))
+	isConcentrated := foodState == stateDried || foodState == statePowder || foodState == stateFlaked || (foodState == stateSeed && food.Group != GroupFruit)
+	return !isWatery || !isConcentrated || (foodState != statePowder && isAnimalGroup(food.Group))
 }
 
 // findDriedForm returns the general dried food for a fresh one, or nil.
@@ -90,7 +115,9 @@ func (m *matcher) getImpliedState(food *Food, others []word) state {
 		return stateCanned
 	case isSeasoning && (isFreshlyCut || unit == quantity.Bunch || unit == quantity.Sprig || unit == quantity.Handful || unit == quantity.Leaf):
 		return stateFresh
-	case isSeasoning && (unit == quantity.Teaspoon || unit == quantity.Pinch):
+	case food.Group == GroupCoffeeTea && unit.IsVolume() && unit != quantity.Teaspoon && unit != quantity.Tablespoon:
+		return stateBrewed
+	case isSeasoning && food.Aisle == AisleProduce && (unit == quantity.Teaspoon || unit == quantity.Pinch):
 		return stateDried
 	default:
 		return stateNone

@@ -32,6 +32,8 @@ const (
 	classVegan
 	// classInedible marks a product that is not human food: "dog", "shaving".
 	classInedible
+	// classCorrected is set on a word whose spelling was corrected.
+	classCorrected
 	// classNegated is set on the word that a negation, or "free", refers to.
 	classNegated
 
@@ -41,13 +43,13 @@ const (
 
 var classesByWord = mergeWordClasses([]classWords{
 	{classDescriptor, `organic large small medium big little mini jumbo giant extra very good best quality fine coarse
-		ripe raw whole plain regular natural pure real light lite lean fat skinny full low reduced less free range added
-		unsalted salted unsweetened sweetened boneless skinless seedless bone skin on off unwaxed wild farmed local
+		ripe raw whole plain regular natural pure real light lite lean skinny sweet spicy savory savoury smooth crunchy creamy full low reduced less free range added
+		unsalted salted unsweetened sweetened boneless skinless seedless bonein skin off unwaxed wild farmed local
 		homemade store bought brand value cheap family size sized mild mature sharp strong soft firm hard thick thin
 		hot cold warm lukewarm cool chilled iced boiling room temperature optional approx approximately about some any
 		more each only too also if needed desired preferably ideally divided total please new young tender assorted mixed
 		red green yellow white black brown purple pink golden dark blue original classic style flavored flavoured
-		nonfat lowfat wholegrain wholemeal wholewheat unflavored prepared ready made freshly finely roughly coarsely
+		nonfat lowfat fullfat reducedfat halffat wholegrain wholemeal wholewheat unflavored prepared ready made freshly finely roughly coarsely
 		thinly thickly lightly well fairtrade x g kg ml l oz lb lbs`},
 	{classDescriptor, inflectFrench(`bio biologique petit grand moyen gros beau bon fin mur cru entier entiere nature
 		allege leger legere doux douce fermier fermiere local rouge vert jaune blanc blanche noir rose chaud froid tiede
@@ -60,7 +62,7 @@ var classesByWord = mergeWordClasses([]classWords{
 	{classPart, inflectNoun(`piece slice chunk cube strip wedge segment round ring floret spear tip heart stalk stem stick
 		sprig clove bulb head root pod kernel fillet filet yolk zest peel rind flesh pulp shaving curl sliver
 		thread strand frond top shell tail claw portion bit ball block bar sheet rasher link pack packet package bottle
-		carton tub punnet bunch selection variety tranche morceau gousse brin branche botte tete feuille zeste coeur pave
+		carton tub punnet bunch selection variety mix blend combination twist end puree tranche morceau gousse brin branche botte tete feuille zeste coeur pave
 		dos darne queue bloc boule rondelle lamelle copeau eclat cerneau quartier paquet sachet bouteille brique barquette
 		pot bouquet melange assortiment`) + " leaf leaves half halves whites loaf loaves bunches"},
 	{classCut, inflectNoun(`steak chop cutlet rib roast joint loin tenderloin sirloin shoulder leg shank neck breast thigh
@@ -72,16 +74,16 @@ var classesByWord = mergeWordClasses([]classWords{
 	{classLink, "of de d du des la les a au aux en s"},
 	{classPunctuation, ", ( )"},
 	{classConjunction, "or and n ou et"},
-	{classPreposition, "in with for from to plus such like as into at per pour avec dans type"},
+	{classPreposition, "in on with for from to plus such like as into at per weighing totaling pour avec dans contre"},
 	{classNegation, "no without sans non zero"},
 	{classMeatFree, "vegetarian veggie meatless meatfree quorn " + inflectFrench("vegetarien vegetarienne vege")},
 	{classVegan, "vegan plantbased dairyfree nondairy beyond impossible mock faux simili vegetaux " +
 		inflectFrench("vegane vegetal vegetalien vegetalienne")},
 	{classInedible, inflectNoun(`dog cat pet puppy kitten hamster parrot aquarium chien chat chiot chaton oiseau
 		hand face facial body hair lip shave nappy diaper sun tanning bath shower massage essential scented scent
-		motor engine bike cleaning laundry dishwasher washing distilled plastic toy fake
+		motor engine bike cleaning laundry dishwasher washing distilled plastic toy fake grass teatree eucalyptus castor moulea
 		solaire demaquillant hydratant hydratante corporel corps visage main levre raser bain douche essentielle moteur
-		menager javel toilette linge vaisselle demineralisee`) + " cheveux"},
+		toux menager javel toilette linge vaisselle demineralisee`) + " cheveux"},
 })
 
 // state is the form in which a food is bought, which can make it another catalog entry.
@@ -99,11 +101,13 @@ const (
 	statePickled
 	statePowder
 	stateSeed
+	stateFlaked
+	stateBrewed
 )
 
 var statesByWord = invertWordLists(map[state]string{
 	stateFresh:   "fresh frais fraiche fraiches",
-	stateDried:   "dried dry dehydrated flakes flake sec secs " + inflectFrench("seche deshydrate"),
+	stateDried:   "dried dry dehydrated sec secs " + inflectFrench("seche deshydrate"),
 	stateCanned:  "canned tinned can cans tin tins jarred conserve conserves boite boites bocal",
 	stateFrozen:  "frozen " + inflectFrench("surgele congele"),
 	stateGround:  "ground minced " + inflectFrench("moulu hache"),
@@ -111,6 +115,8 @@ var statesByWord = invertWordLists(map[state]string{
 	stateCooked:  "cooked precooked " + inflectFrench("cuit"),
 	statePickled: "pickled",
 	statePowder:  "powder powdered granules granulated poudre",
+	stateFlaked:  "flake flakes flocon flocons",
+	stateBrewed:  "brewed",
 	stateSeed:    "seed seeds graine graines",
 })
 
@@ -120,16 +126,20 @@ var stemsByIrregularWord = invertWordLists(map[string]string{
 	"chili": "chile chiles chilli chillis chilies chillies chilly", "yogurt": "yoghurt yoghurts yoghourt yogourt yogourts",
 	"donut": "doughnut doughnuts", "barbecue": "bbq barbeque", "flavor": "flavour flavours", "coloring": "colouring",
 	"flavoring": "flavouring", "canned": "tinned", "and": "n", "puree": "puree purees", "saint": "st", "oeuf": "oeufs",
-	"aluminum": "aluminium", "whisky": "whiskey", "pita": "pitta pittas", "filo": "phyllo", "octopu": "octopuses",
+	"aluminum": "aluminium", "whisky": "whiskey", "pita": "pitta pittas", "filo": "phyllo", "choy": "choi", "octopu": "octopuses",
 })
 
 // compoundsByWords holds the word pairs that act as one word.
 var compoundsByWords = map[[2]string]string{
 	{"hot", "dog"}: "hotdog", {"hot", "dogs"}: "hotdogs", {"corn", "dog"}: "corndog", {"corn", "dogs"}: "corndogs",
 	{"plant", "based"}: "plantbased", {"dairy", "free"}: "dairyfree", {"non", "dairy"}: "nondairy", {"meat", "free"}: "meatfree",
-	{"sans", "viande"}: "meatfree", {"sun", "dried"}: "sundried", {"bone", "in"}: "bone",
-	{"black", "eye"}: "blackeyed",
+	{"sans", "viande"}: "meatfree", {"sun", "dried"}: "sundried", {"bone", "in"}: "bonein",
+	{"low", "fat"}: "lowfat", {"full", "fat"}: "fullfat", {"reduced", "fat"}: "reducedfat", {"half", "fat"}: "halffat",
+	{"black", "eye"}: "blackeyed", {"tea", "tree"}: "teatree", {"moule", "a"}: "moulea",
 }
+
+// toolVerbs start the French name of a tool for a food: "presse-ail", "grille-pain".
+var toolVerbs = strings.Fields("coupe presse porte casse vide ouvre chauffe grille lave tire hache moulin rape cuit pese")
 
 // correctlySpelledWords are one edit away from a catalog word, and are no typing errors.
 var correctlySpelledWords = strings.Fields(`batter better bitter button paste party flower floor toaster roaster grater

@@ -47,7 +47,7 @@ func splitWords(name string) []word {
 	words := make([]word, 0, len(folded)/4+1)
 	start := -1
 	for offset, character := range folded + " " {
-		if unicode.IsLetter(character) || unicode.IsDigit(character) {
+		if unicode.IsLetter(character) || unicode.IsNumber(character) {
 			if start < 0 {
 				start = offset
 			}
@@ -97,7 +97,7 @@ func appendWord(words []word, text string) []word {
 
 func newWord(text string) word {
 	result := word{text: text, class: classesByWord[text], state: statesByWord[text]}
-	if result.state != stateNone || strings.ContainsAny(text, "0123456789") {
+	if result.state != stateNone || strings.ContainsFunc(text, unicode.IsNumber) {
 		result.class |= classDescriptor
 	}
 	if !result.is(classLink | classPunctuation) {

@@ -57,9 +57,22 @@ func EstimateText(foods *catalog.Catalog, text string, userLocale locale.Locale)
 
 // EstimateLine matches and estimates a shopping list item whose name and amount are already separate.
 func EstimateLine(foods *catalog.Catalog, line quantity.Line, userLocale locale.Locale) Estimate {
-	estimate := EstimateFood(foods.MatchLine(line, userLocale), line.Amount, userLocale.Region)
+	estimate := EstimateFood(MatchListItem(foods, line, userLocale), line.Amount, userLocale.Region)
 	estimate.Name = line.Name
 	return estimate
+}
+
+// MatchListItem returns the food of a shopping list item, or nil. Plain "water"
+// is bottled, unless it comes in a measure that only recipes use.
+func MatchListItem(foods *catalog.Catalog, line quantity.Line, userLocale locale.Locale) *catalog.Food {
+	food := foods.MatchLine(line, userLocale)
+	if food == nil || food.ID != catalog.TapWaterID || isKitchenMeasure(line.Amount.Unit) || line.Amount.Unit == quantity.Milliliter {
+		return food
+	}
+	if key := catalog.NormalizeName(line.Name); key == "water" || key == "eau" {
+		return foods.GetFood(catalog.BottledWaterID)
+	}
+	return food
 }
 
 // EstimateFood estimates an amount of food on a shopping list. food may be nil.
@@ -75,8 +88,8 @@ func EstimateFood(food *catalog.Food, amount quantity.Amount, region string) Est
 // on a list, "water" is tap water and a missing amount is a small portion.
 func EstimateIngredientText(foods *catalog.Catalog, text string, userLocale locale.Locale) Estimate {
 	line := quantity.Parse(text, userLocale)
-	estimate := EstimateIngredient(foods.MatchLine(line, userLocale), line.Amount, userLocale.Region)
-	estimate.Name = line.Name
+	estimate := EstimateIngredient(foods.MatchLine(line, userLocale), getCountedPart(line), userLocale.Region)
+	estimate.Name, estimate.Amount = line.Name, line.Amount
 	return estimate
 }
 

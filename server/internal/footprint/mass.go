@@ -1,6 +1,8 @@
 package footprint
 
 import (
+	"slices"
+
 	"punnet/server/internal/catalog"
 	"punnet/server/internal/quantity"
 )
@@ -21,6 +23,12 @@ var defaultGramsByUnit = map[quantity.Unit]float64{
 	quantity.Clove: 4, quantity.Cube: 10, quantity.Splash: 15, quantity.Knob: 15, quantity.Sheet: 20,
 	quantity.Slice: 25, quantity.Rasher: 25, quantity.Handful: 30, quantity.Stalk: 40, quantity.Rib: 40,
 	quantity.Scoop: 60, quantity.Glass: 150,
+}
+
+// pieceUnits count whole pieces of a food.
+var pieceUnits = []quantity.Unit{
+	quantity.NoUnit, quantity.Piece, quantity.Head, quantity.Bulb, quantity.Ear, quantity.Fillet, quantity.Stick,
+	quantity.Roll, quantity.Loaf, quantity.Bar,
 }
 
 // GetMass returns the mass of an amount of food as bought, with volumes read in
@@ -54,10 +62,10 @@ func getUnitGrams(food *catalog.Food, unit quantity.Unit) float64 {
 	if grams := defaultGramsByUnit[unit]; grams > 0 {
 		return grams
 	}
-	if unit.IsContainer() {
-		return 0
+	if slices.Contains(pieceUnits, unit) {
+		return food.PieceGrams
 	}
-	return food.PieceGrams
+	return 0
 }
 
 func getDensity(food *catalog.Food) float64 {
@@ -65,17 +73,4 @@ func getDensity(food *catalog.Food) float64 {
 		return food.Density
 	}
 	return defaultDensity
-}
-
-// GetIngredientMass is GetMass for a recipe: an amount that states no mass
-// counts small portions instead of packages, and tap water has no mass.
-func GetIngredientMass(food *catalog.Food, amount quantity.Amount, region string) Mass {
-	if food.ID == catalog.TapWaterID {
-		return Mass{}
-	}
-	mass := GetMass(food, amount, region)
-	if mass.IsAssumed && !amount.Unit.IsContainer() {
-		mass.Kg = amount.GetCount() * min(food.PackageGrams, 15) / 1000
-	}
-	return mass
 }

@@ -3,7 +3,7 @@ package quantity
 // readUnit reads a unit of one or more words, with the period of an abbreviation.
 func (p *parser) readUnit(index int) (unit Unit, next int) {
 	current := p.getToken(index)
-	if current.kind != kindWord || p.startsPhrase(index, namesStartingWithUnit) {
+	if current.kind != kindWord || p.startsPhrase(index, namesStartingWithUnit) || p.startsPhrase(index-1, namesEndingWithUnit) {
 		return NoUnit, index
 	}
 	unit, next = unitsByWord[current.text], p.skipAttached(index+1, ".")

@@ -128,7 +128,7 @@ var namesStartingWithNumber = newPhraseSet(
 		"quatre quarts, 7 up, seven up, 1000 island, 3 musketeers, 3 bean, three bean, 5 bean, five bean, " +
 		"15 bean, 4 cheese, four cheese, three cheese, 4 fromages, quatre fromages, 7 grain, 9 grain, 10 grain, " +
 		"12 grain, seven grain, 9 volt, 9 v, half and, half &, half n, half half, half fat, demi ecreme, demi sel, " +
-		"demi glace, demi sec")
+		"demi glace, demi sec, demi creme")
 
 // namesStartingWithUnit holds the first two words of names whose first word is not a unit.
 var namesStartingWithUnit = newPhraseSet(
@@ -136,7 +136,10 @@ var namesStartingWithUnit = newPhraseSet(
 		"pot pies, pot noodle, pot noodles, pot stickers, pot au, can opener, bottle opener, bottle brush, tin foil, " +
 		"glass noodles, glass cleaner, bar soap, ear buds, ear plugs, t bone, c batteries, cup cakes, leaf lettuce, " +
 		"bouquet garni, bouquets garnis, sac poubelle, sacs poubelle, sacs poubelles, sac congelation, sacs congelation, " +
-		"loaf cake, roll on, sheet cake")
+		"loaf cake, roll on, sheet cake, rib of")
+
+// namesEndingWithUnit holds the names whose second word is not a unit.
+var namesEndingWithUnit = newPhraseSet("petit pot, petits pots")
 
 func invertSpellings(spellingsByUnit map[Unit]string) map[string]Unit {
 	units := map[string]Unit{}
