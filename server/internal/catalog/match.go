@@ -68,9 +68,18 @@ func (m *matcher) annotateWords() {
 			m.words[index].class |= classNegated
 		}
 	}
-	if foreignLead > 0 {
+	if foreignLead > 0 || m.isAccentedFrenchName() {
 		m.language = getOtherLanguage(m.language)
 	}
+}
+
+// isAccentedFrenchName reports whether an English speaker typed a French name with its accents, as in "pâtes".
+func (m *matcher) isAccentedFrenchName() bool {
+	if m.language == locale.French {
+		return false
+	}
+	found := m.findAlias(m.words, locale.French)
+	return found != nil && found.text == m.text && found.text != found.folded
 }
 
 // interpretUnknownWord reads an English participle or adverb as a preparation, and corrects any other word.
@@ -166,11 +175,15 @@ func splitClauses(words []word) [][]word {
 func (m *matcher) matchClause(words []word) head {
 	splitIndex := slices.IndexFunc(words, func(current word) bool { return current.is(classConjunction | classPreposition) })
 	whole := m.findHead(words)
-	if splitIndex < 0 || (whole.start <= splitIndex && splitIndex < whole.end) {
+	if splitIndex < 0 {
 		return whole
 	}
 	before, after := words[:splitIndex], words[splitIndex+1:]
 	first := m.findHead(before)
+	// A name can span the split ("mac and cheese"), but "olive oil for frying" is not "oil for frying".
+	if whole.start <= splitIndex && splitIndex < whole.end && (first.food == nil || first.start >= whole.start) {
+		return whole
+	}
 	if words[splitIndex].is(classPreposition) {
 		// In "ready to eat apricots" the preposition is part of a descriptor.
 		isDescriptor := len(before) > 0 && !slices.ContainsFunc(before, func(current word) bool { return !current.is(classSkippable) })

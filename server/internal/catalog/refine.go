@@ -66,7 +66,7 @@ func (m *matcher) isInedible(found head, others []word) bool {
 		}
 	}
 	for index, current := range m.words {
-		if current.text == "for" || current.text == "pour" {
+		if current.text == "for" || current.text == "pour" || current.text == "contre" {
 			remark := m.words[index+1 : min(index+3, len(m.words))]
 			return slices.ContainsFunc(remark, func(next word) bool { return next.is(classInedible) && !slices.Contains(found.getWords(), next) })
 		}

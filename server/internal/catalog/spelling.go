@@ -59,21 +59,27 @@ func (s *speller) correctWord(typed word) word {
 		slices.Contains(correctlySpelledWords, strings.TrimSuffix(typed.text, "s")) || slices.Contains(correctlySpelledWords, typed.text) {
 		return typed
 	}
-	best := typed
 	for _, spelling := range slices.Compact([]string{typed.text, strings.TrimSuffix(typed.text, "s"), typed.stem}) {
-		for offset := 1; offset <= len(spelling); offset++ {
-			for _, candidate := range s.spellingsByDeletion[spelling[:offset]+spelling[min(offset+1, len(spelling)):]] {
-				if !isTypingError(spelling, candidate) {
-					continue
-				}
-				if corrected := newWord(s.wordsBySpelling[candidate]); s.countsByStem[corrected.stem] > s.countsByStem[best.stem] {
-					best = corrected
-					best.class |= classCorrected
-				}
+		if text := s.findNeighbor(spelling); text != "" {
+			corrected := newWord(text)
+			corrected.class |= classCorrected
+			return corrected
+		}
+	}
+	return typed
+}
+
+func (s *speller) findNeighbor(spelling string) string {
+	bestText, bestCount := "", 0
+	for offset := 1; offset <= len(spelling); offset++ {
+		for _, candidate := range s.spellingsByDeletion[spelling[:offset]+spelling[min(offset+1, len(spelling)):]] {
+			text := s.wordsBySpelling[candidate]
+			if count := s.countsByStem[getStem(text)]; count > bestCount && isTypingError(spelling, candidate) {
+				bestText, bestCount = text, count
 			}
 		}
 	}
-	return best
+	return bestText
 }
 
 // isTypingError reports whether typed is expected with two letters swapped, or

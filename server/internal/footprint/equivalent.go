@@ -8,30 +8,36 @@ import (
 	"punnet/server/internal/quantity"
 )
 
+// liquidIDPattern tells the liquids of a group that also holds solids, such as margarine among the oils.
 var liquidIDPattern = regexp.MustCompile(`(milk|drink|oil|cream|creamer)$`)
 
-// countTolerance is how far a whole number of pieces or containers may be from the equivalent mass.
-const countTolerance = 0.25
+// rounding bounds how far a shoppable amount may be from the equivalent mass, as shares of it.
+type rounding struct{ countTolerance, measureTolerance float64 }
+
+var (
+	coarseRounding = rounding{countTolerance: 0.25, measureTolerance: 0.07}
+	fineRounding   = rounding{countTolerance: 0.005, measureTolerance: 0.005}
+)
 
 // getEquivalentAmount returns the amount of swap.Target that replaces source,
 // in the unit of source where that is natural, rounded as a shopper would write it.
-func getEquivalentAmount(source Estimate, swap catalog.Swap, region string) quantity.Amount {
+func getEquivalentAmount(source Estimate, swap catalog.Swap, region string, limits rounding) quantity.Amount {
 	grams := source.Figures.MassKg * 1000 * swap.Ratio
-	if amount, isCountable := getEquivalentCount(source.Amount, swap.Target, grams); isCountable {
+	if amount, isCountable := getEquivalentCount(source.Amount, swap.Target, grams, limits.countTolerance); isCountable {
 		return amount
 	}
 	sourceSize, _ := source.Amount.GetSize()
 	unit := selectMeasureUnit(sourceSize.Unit, swap.Target, region)
-	if unit.IsMass() {
-		value, _ := quantity.Convert(grams, quantity.Gram, unit, region)
-		return roundMeasure(value, unit, region)
+	value, isMass := quantity.Convert(grams, quantity.Gram, unit, region)
+	if !isMass {
+		value, _ = quantity.Convert(grams/swap.Target.Density, quantity.Milliliter, unit, region)
 	}
-	value, _ := quantity.Convert(grams/swap.Target.Density, quantity.Milliliter, unit, region)
-	return roundMeasure(value, unit, region)
+	value, unit = selectReadableUnit(value, unit, region)
+	return quantity.Amount{Quantity: roundToShoppable(value, limits.measureTolerance), Unit: unit}
 }
 
 // getEquivalentCount keeps a count of pieces, slices or cans if target comes in that unit too.
-func getEquivalentCount(source quantity.Amount, target *catalog.Food, grams float64) (quantity.Amount, bool) {
+func getEquivalentCount(source quantity.Amount, target *catalog.Food, grams, tolerance float64) (quantity.Amount, bool) {
 	unitGrams := target.UnitGrams[source.Unit]
 	if source.Unit == quantity.NoUnit && source.Quantity > 0 {
 		unitGrams = target.PieceGrams
@@ -40,7 +46,7 @@ func getEquivalentCount(source quantity.Amount, target *catalog.Food, grams floa
 		return quantity.Amount{}, false
 	}
 	count := math.Round(grams / unitGrams)
-	return quantity.Amount{Quantity: count, Unit: source.Unit}, math.Abs(count*unitGrams-grams) <= countTolerance*grams
+	return quantity.Amount{Quantity: count, Unit: source.Unit}, math.Abs(count*unitGrams-grams) <= tolerance*grams
 }
 
 // selectMeasureUnit returns the mass or volume unit for target. sourceUnit is NoUnit if the source is not measured.
@@ -71,8 +77,8 @@ func isSoldByVolume(food *catalog.Food) bool {
 	switch food.Group {
 	case catalog.GroupMilk, catalog.GroupBeverage:
 		return food.Density >= minLiquidDensity
-	case catalog.GroupPlantMilk, catalog.GroupOil:
-		return food.Density >= minLiquidDensity && isNamedAsLiquid(food)
+	case catalog.GroupPlantMilk, catalog.GroupOil, catalog.GroupButterCream:
+		return food.Density >= minLiquidDensity && liquidIDPattern.MatchString(food.ID)
 	default:
 		return false
 	}
@@ -101,32 +107,32 @@ var largerUnits = map[quantity.Unit]quantity.Unit{
 	quantity.Ounce:      quantity.Pound,
 }
 
-// roundMeasure moves value to the unit in which it reads best, and rounds it.
-func roundMeasure(value float64, unit quantity.Unit, region string) quantity.Amount {
+// selectReadableUnit converts value to the unit in which it reads best: 0.25 kg becomes 250 g.
+func selectReadableUnit(value float64, unit quantity.Unit, region string) (float64, quantity.Unit) {
 	if step, hasStep := smallerUnitSteps[unit]; hasStep && value < step.threshold {
 		smallerValue, _ := quantity.Convert(value, unit, step.smallerUnit, region)
-		return roundMeasure(smallerValue, step.smallerUnit, region)
+		return selectReadableUnit(smallerValue, step.smallerUnit, region)
 	}
 	if largerUnit, hasLarger := largerUnits[unit]; hasLarger {
 		if largerValue, _ := quantity.Convert(value, unit, largerUnit, region); largerValue >= 0.975 {
-			value, unit = largerValue, largerUnit
+			return largerValue, largerUnit
 		}
 	}
-	return quantity.Amount{Quantity: roundToShoppable(value), Unit: unit}
+	return value, unit
 }
 
-// roundToShoppable returns the roundest number within 7% of value.
-func roundToShoppable(value float64) float64 {
-	const tolerance = 0.07
-	for _, step := range []float64{100, 50, 25, 10, 5, 1, 0.5, 0.25, 0.1, 0.05} {
-		rounded := math.Round(value/step) * step
-		if step <= value*2 && math.Abs(rounded-value) <= tolerance*value && (step < 5 || step*2 <= value) {
-			return roundFigure(rounded)
+// roundToShoppable returns the roundest number within tolerance, a share of
+// value. A value that is already round, such as 750, stays.
+func roundToShoppable(value, tolerance float64) float64 {
+	const alreadyRoundTolerance, maxStepCount = 0.01, 20
+	steps := []float64{100, 50, 25, 10, 5, 1, 0.5, 0.25, 0.1, 0.05}
+	for _, limit := range []float64{min(alreadyRoundTolerance, tolerance), tolerance} {
+		for _, step := range steps {
+			rounded := math.Round(value/step) * step
+			if math.Abs(rounded-value) <= limit*value && (limit == tolerance || value <= maxStepCount*step) {
+				return roundFigure(rounded)
+			}
 		}
 	}
 	return max(math.Round(value*100)/100, 0.01)
-}
-
-func isNamedAsLiquid(food *catalog.Food) bool {
-	return liquidIDPattern.MatchString(food.ID)
 }

@@ -55,7 +55,11 @@ func ListSwapOptions(source Estimate, userLocale locale.Locale, filter SwapFilte
 		if !filter.allowsSwap(source.Food, swap) {
 			continue
 		}
-		option := newSwapOption(source, swap, userLocale)
+		option := newSwapOption(source, swap, userLocale, coarseRounding)
+		if option.SavedShare < MinSavedShare {
+			// Rounding up can cancel a narrow saving.
+			option = newSwapOption(source, swap, userLocale, fineRounding)
+		}
 		if option.SavedShare < MinSavedShare {
 			continue
 		}
@@ -79,8 +83,8 @@ func (f SwapFilter) allowsSwap(source *catalog.Food, swap catalog.Swap) bool {
 		(!f.IsRecipe || swap.SuitsDish(f.Dish))
 }
 
-func newSwapOption(source Estimate, swap catalog.Swap, userLocale locale.Locale) SwapOption {
-	amount := getEquivalentAmount(source, swap, userLocale.Region)
+func newSwapOption(source Estimate, swap catalog.Swap, userLocale locale.Locale, limits rounding) SwapOption {
+	amount := getEquivalentAmount(source, swap, userLocale.Region, limits)
 	target := EstimateFood(swap.Target, amount, userLocale.Region)
 	target.Name = swap.Target.GetName(userLocale)
 	savedCO2Kg := roundFigure(source.Figures.TotalCO2Kg - target.Figures.TotalCO2Kg)

@@ -1,5 +1,7 @@
 package quantity
 
+import "strings"
+
 // parsedAmount is an amount with what the parser saw while reading it.
 type parsedAmount struct {
 	Amount
@@ -125,7 +127,9 @@ func (p *parser) readUncountedUnit(index int) (amount parsedAmount, next int) {
 	unitIndex := p.skipWords(p.skipLength(p.skipText(p.skipText(p.skipArticle(index), "few"), "quelques")), unitAdjectives)
 	unit, end := p.readUnit(unitIndex)
 	isAbbreviation := len(p.getText(unitIndex)) < 3
-	hasLink := linkWords[p.getText(end)] && (unit.IsContainer() || unit.IsMeasure() || p.getText(end) == "of")
+	// A plural without a number starts a name: "sacs de courses".
+	isPlural := unit != Glass && strings.HasSuffix(p.getText(unitIndex), "s") && unitIndex == index
+	hasLink := !isPlural && linkWords[p.getText(end)] && (unit.IsContainer() || unit.IsMeasure() || p.getText(end) == "of")
 	if index > 0 || unit == NoUnit || isAbbreviation || !p.isFollowedByName(end) || (!unitsWithoutNumber[unit] && !hasLink) {
 		return parsedAmount{}, index
 	}

@@ -562,7 +562,7 @@
   categoryTags: ['en:gummi-candies']
 
 - id: hard-candy
-  en: [Hard candy, lollipop, boiled sweets, candy cane, peppermint candy, breath mints]
+  en: [Hard candy, lollipop, boiled sweets, candy cane, peppermint candy, breath mints, mints]
   gb: [Boiled sweets]
   fr: [Sucettes, bonbons durs, suçon, pastilles, bonbons à la menthe]
   family: candy

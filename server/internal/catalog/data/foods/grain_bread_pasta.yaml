@@ -1523,7 +1523,7 @@
 - id: pie-crust
   en: [Pie crust, shortcrust pastry, pie dough, pie shell, pastry case, pie pastry, tart shell, pastry dough, shortcrust]
   gb: [Shortcrust pastry]
-  fr: [Pâte brisée, pâte à tarte, fond de tarte, abaisse, croûte à tarte]
+  fr: [Pâte brisée, pâte à tarte, fond de tarte, abaisse, croûte à tarte, pâte]
   family: dough
   aisle: dairy_eggs
   illustration: pie

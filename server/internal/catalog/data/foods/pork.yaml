@@ -403,7 +403,7 @@
   swaps: pancetta
 
 - id: ham
-  en: [Ham, cooked ham, deli ham, smoked ham, black forest ham, honey ham, honey roast ham, deli meat, lunch meat,
+  en: [Ham, cooked ham, deli ham, smoked ham, black forest ham, honey ham, honey roast ham, deli meat, lunch meat, sandwich meat,
        cold cuts]
   fr: [Jambon blanc, jambon, jambon cuit, jambon de Paris, dés de jambon, jambon fumé, viandes froides]
   family: ham
