@@ -96,7 +96,10 @@ func (s Swap) SuitsDish(dish Dish) bool {
 
 // GetName returns the display name for a locale: French, British or US English.
 func (f *Food) GetName(userLocale locale.Locale) string {
-	return f.ListNames(userLocale)[0]
+	if names := f.getNamesByDialect()[getDialect(userLocale)]; len(names) > 0 {
+		return names[0]
+	}
+	return f.EnglishNames[0]
 }
 
 // ListNames returns the display name for a locale, then the aliases in its language.

@@ -173,6 +173,10 @@ func splitClauses(words []word) [][]word {
 
 // matchClause handles the conjunctions and prepositions of one clause.
 func (m *matcher) matchClause(words []word) head {
+	// An example names the food: "pourgouri (such as bulgur)".
+	if len(words) > 2 && words[0].text == "such" {
+		words = words[2:]
+	}
 	splitIndex := slices.IndexFunc(words, func(current word) bool { return current.is(classConjunction | classPreposition) })
 	whole := m.findHead(words)
 	if splitIndex < 0 {

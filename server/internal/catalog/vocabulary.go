@@ -87,7 +87,7 @@ var classesByWord = mergeWordClasses([]classWords{
 })
 
 // state is the form in which a food is bought, which can make it another catalog entry.
-type state int
+type state uint8
 
 const (
 	stateNone state = iota

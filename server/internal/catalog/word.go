@@ -44,7 +44,7 @@ func joinStems(words []word) string {
 
 func splitWords(name string) []word {
 	folded := textfold.Fold(name)
-	words := make([]word, 0, len(folded)/4+1)
+	words := make([]word, 0, strings.Count(folded, " ")+strings.Count(folded, ",")+2)
 	start := -1
 	for offset, character := range folded + " " {
 		if unicode.IsLetter(character) || unicode.IsNumber(character) {

@@ -129,8 +129,12 @@ func (p *parser) parseExtract() (Line, bool) {
 // findLaterAmount finds the first amount that follows a name, in tokens[start:end].
 // If there is none, start and end are both the token count.
 func (p *parser) findLaterAmount(firstIndex int) (amount parsedAmount, start, end int) {
+	lastNumberIndex := len(p.tokens) - 1
+	for lastNumberIndex >= 0 && !p.tokens[lastNumberIndex].isNumber() {
+		lastNumberIndex--
+	}
 	depth := 0
-	for start = firstIndex; start < len(p.tokens); start++ {
+	for start = firstIndex; start <= lastNumberIndex; start++ {
 		switch p.getText(start) {
 		case "(":
 			if amount, end = p.readEnclosedAmount(start); end > start && depth == 0 {
@@ -166,9 +170,11 @@ func (p *parser) readEnclosedAmount(index int) (amount parsedAmount, next int) {
 // count must end the line or its clause.
 func (p *parser) readLaterAmount(index int) (amount parsedAmount, next int) {
 	number := p.getToken(p.skipText(p.skipWords(index, approximationWords), "x"))
+	if !number.isNumber() {
+		return parsedAmount{}, index
+	}
 	previous := p.getToken(index - 1)
-	isNumberPart := previous.kind == kindDigits || (labelWords[previous.text] && previous.kind == kindSymbol)
-	if (number.kind != kindDigits && number.kind != kindFraction) || isNumberPart {
+	if previous.kind == kindDigits || (labelWords[previous.text] && previous.kind == kindSymbol) {
 		return parsedAmount{}, index
 	}
 	amount, next = p.readAmount(index)

@@ -9,7 +9,7 @@ import (
 	"punnet/server/internal/textfold"
 )
 
-type tokenKind int
+type tokenKind uint8
 
 const (
 	// kindNone is the kind of the token past either end of the line.
@@ -23,12 +23,16 @@ const (
 )
 
 type token struct {
-	kind tokenKind
 	// text is folded. start and end are byte offsets into the unfolded line.
 	text       string
 	start, end int
+	kind       tokenKind
 	// isAttached is true if no space separates the token from the previous one.
 	isAttached bool
+}
+
+func (t token) isNumber() bool {
+	return t.kind == kindDigits || t.kind == kindFraction
 }
 
 var fractionValues = map[rune]float64{
@@ -73,7 +77,7 @@ func isEmoji(character rune) bool {
 
 // tokenize splits a line that cleanLine returned.
 func tokenize(line string) []token {
-	tokens := make([]token, 0, len(line)/3+1)
+	tokens := make([]token, 0, strings.Count(line, " ")*3/2+4)
 	for start := 0; start < len(line); {
 		if line[start] == ' ' {
 			start++
