@@ -18,25 +18,29 @@ func (h *ListHandler) registerListSocket(routes gin.IRoutes, sessions *auth.Sess
 			abortWithError(c, errMalformedRequest)
 			return
 		}
-		token := live.GetToken(c.Request)
-		authorize := func(ctx context.Context) (auth.Session, error) {
-			session, err := sessions.Authenticate(ctx, token)
-			if err == nil {
-				_, err = h.Lists.GetListETag(ctx, session.User, listID)
-			}
-			return session, err
-		}
-		session, err := authorize(c.Request.Context())
+		viewer, err := h.authorizeViewer(c.Request.Context(), sessions, live.GetToken(c.Request), listID)
 		if err != nil {
 			abortWithError(c, err)
 			return
 		}
-		viewer := live.Viewer{UserID: session.User.ID, ListID: listID, CheckAccess: func(ctx context.Context) error {
-			_, err := authorize(ctx)
-			return err
-		}}
 		if err := h.Hub.ServeSocket(c.Writer, c.Request, viewer); err != nil {
 			_ = c.Error(err)
 		}
 	})
+}
+
+func (h *ListHandler) authorizeViewer(ctx context.Context, sessions *auth.Sessions, token string, listID uuid.UUID) (live.Viewer, error) {
+	session, err := sessions.Authenticate(ctx, token)
+	if err != nil {
+		return live.Viewer{}, err
+	}
+	ownerID, err := h.Lists.CheckAccess(ctx, session.User, listID)
+	if err != nil {
+		return live.Viewer{}, err
+	}
+	checkAccess := func(ctx context.Context) error {
+		_, err := h.authorizeViewer(ctx, sessions, token, listID)
+		return err
+	}
+	return live.Viewer{UserID: session.User.ID, ListID: listID, OwnerID: ownerID, CheckAccess: checkAccess}, nil
 }

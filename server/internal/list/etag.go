@@ -14,7 +14,7 @@ import (
 	"punnet/server/internal/catalog"
 )
 
-// GetListETag returns the ETag that GetList would, in one indexed query. It also serves as the access check.
+// GetListETag returns the ETag that GetList would, in one indexed query.
 func (s *Service) GetListETag(ctx context.Context, user account.User, listID uuid.UUID) (string, error) {
 	var version int
 	err := s.database.WithContext(ctx).Raw("SELECT lists.version "+memberListQuery, listID, user.ID).Row().Scan(&version)

@@ -24,6 +24,13 @@ type Member struct {
 
 func (m Member) isCurrent() bool { return m.LeftAt == nil }
 
+// CheckAccess returns the id of the list's owner, or ErrListNotFound unless user is a member.
+func (s *Service) CheckAccess(ctx context.Context, user account.User, listID uuid.UUID) (uuid.UUID, error) {
+	var list listRow
+	err := takeRow(s.database.WithContext(ctx).Raw("SELECT lists.owner_id "+memberListQuery, listID, user.ID), &list, ErrListNotFound)
+	return list.OwnerID, err
+}
+
 // LeaveList ends the membership of user, who must not be the owner. Their purchases stay.
 func (s *Service) LeaveList(ctx context.Context, user account.User, listID uuid.UUID) error {
 	return s.mutateList(ctx, user, listID, Write{}, func(m *mutation) error { return m.endMembership(user.ID) })

@@ -72,6 +72,16 @@ func (i *itemRow) creditSwaps(boughtFoodID string, boughtMassKg, itemMassKg floa
 	if len(swaps) == 0 || listedMassKg == 0 {
 		return 0
 	}
+	coveredMassKg := 0.0
+	for _, swap := range swaps {
+		if swap.ToFoodID == boughtFoodID {
+			coveredMassKg += swap.ToMassKg * swap.Scale
+		}
+	}
+	// A shopper who bought just the mass that the swaps cover did not see what was merged in later.
+	if isSameMass(boughtMassKg, coveredMassKg) {
+		listedMassKg = coveredMassKg
+	}
 	savedCO2Kg := 0.0
 	for _, swap := range swaps {
 		swap.PurchaseID, swap.PurchasedScale = i.PurchaseID, new(swap.Scale*boughtMassKg/listedMassKg)

@@ -33,7 +33,7 @@ type Hub struct {
 	stopped chan struct{}
 
 	mutex sync.RWMutex
-	// subscribersByID holds each subscriber under both its list's id and its user's id.
+	// subscribersByID holds each subscriber under the ids of its list, its user and the list's owner.
 	subscribersByID map[uuid.UUID]map[*subscriber]struct{}
 }
 
@@ -69,7 +69,7 @@ func (h *Hub) NotifyAccessChanged(listID uuid.UUID) {
 	h.topic.Publish(recheckEvent + " " + listID.String())
 }
 
-// NotifySessionEnded makes the user's sockets check their session.
+// NotifySessionEnded makes the sockets of the user, and of the user's lists, check their access.
 func (h *Hub) NotifySessionEnded(userID uuid.UUID) {
 	h.topic.Publish(recheckEvent + " " + userID.String())
 }

@@ -56,6 +56,8 @@ func GetToken(request *http.Request) string {
 type Viewer struct {
 	UserID uuid.UUID
 	ListID uuid.UUID
+	// OwnerID is the list's owner, whose deleted account takes the list with it.
+	OwnerID uuid.UUID
 	// CheckAccess returns an Unauthorized apperror once the session has ended, and a NotFound one once access is lost.
 	CheckAccess func(ctx context.Context) error
 }
@@ -73,7 +75,7 @@ func (h *Hub) ServeSocket(writer http.ResponseWriter, request *http.Request, vie
 
 func (h *Hub) runSocket(connection *websocket.Conn, viewer Viewer) {
 	defer func() { _ = connection.Close() }()
-	events, unsubscribe := h.subscribe(viewer.ListID, viewer.UserID)
+	events, unsubscribe := h.subscribe(viewer.ListID, viewer.UserID, viewer.OwnerID)
 	defer unsubscribe()
 	disconnected := make(chan struct{})
 	go readUntilDisconnect(connection, disconnected)
