@@ -20,7 +20,13 @@ const userActions = {
     const name = random.pickElement(FOOD_NAMES);
     const [id] = device.writes.addItems(listId, [{ text: `2 ${name}` }]);
     const fields = { name, quantity: 2, purchased: false };
-    expected.items.set(id, { fields, addedOn: device, deletedOn: new Set(), isDeleted: false });
+    expected.items.set(id, {
+      fields,
+      addedOn: device,
+      deletedOn: new Set(),
+      lastTappedOn: {},
+      isDeleted: false,
+    });
   },
   renameItem({ device, item, random, expected }) {
     const name = random.pickElement(FOOD_NAMES);
@@ -31,10 +37,12 @@ const userActions = {
     const quantity = 1 + random.getInteger(20);
     device.writes.editItem(item, { quantity });
     expected.items.get(item.id).fields.quantity = quantity;
+    expected.items.get(item.id).lastTappedOn.quantity = device;
   },
   togglePurchased({ device, item, expected }) {
     device.writes.setPurchased(item, !item.purchased);
     expected.items.get(item.id).fields.purchased = !item.purchased;
+    expected.items.get(item.id).lastTappedOn.purchased = device;
   },
   deleteItem({ device, item, expected, undoableItems }) {
     device.writes.deleteItem(item);
@@ -79,7 +87,7 @@ function listWeightedSteps(network) {
   ].flatMap(([weight, step]) => Array(weight).fill(step));
 }
 
-/** Lists what `device` shows wrongly at this moment about its own adds and deletes. */
+/** Lists what `device` shows wrongly at this moment about its own taps. */
 function findViolations(device, listId, expected) {
   const visibleIds = device.getList(listId).items.map((item) => item.id);
   const violations = [...expected.items].flatMap(([id, { addedOn, deletedOn, wasRestored }]) => {
@@ -90,8 +98,18 @@ function findViolations(device, listId, expected) {
       rowCount === 1 && deletedOn.has(device) && !wasRestored && `item ${id} is restored`,
     ];
   });
+  const revertedFields = device.getList(listId).items.flatMap((item) => {
+    const { fields, lastTappedOn } = expected.items.get(item.id);
+    return Object.keys(lastTappedOn)
+      .filter((field) => lastTappedOn[field] === device && item[field] !== fields[field])
+      .map((field) => `${field} of item ${item.id} is reverted`);
+  });
   const { notices } = device.sync.store.getState();
-  return [...violations.filter(Boolean), ...notices.map(({ error }) => String(error))];
+  return [
+    ...violations.filter(Boolean),
+    ...revertedFields,
+    ...notices.map(({ error }) => String(error)),
+  ];
 }
 
 async function synchroniseWithoutFaults(devices, network, random) {
