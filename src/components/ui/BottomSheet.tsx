@@ -25,6 +25,8 @@ interface BottomSheetProps {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
+  /** An IconButton beside the close button. */
+  headerAction?: ReactNode;
   /** Stays below the scrolling content and above the keyboard. */
   footer?: ReactNode;
   /** Fixes the height, for content that changes while the user types. */
@@ -107,6 +109,7 @@ function SheetContent({
   title,
   subtitle,
   leading,
+  headerAction,
   footer,
   onClose,
   children,
@@ -138,12 +141,15 @@ function SheetContent({
                 </Text>
               ) : null}
             </Column>
-            <IconButton
-              variant="tonal"
-              icon="close"
-              accessibilityLabel={t('common.actions.close')}
-              onPress={onClose}
-            />
+            <Row>
+              {headerAction}
+              <IconButton
+                variant="tonal"
+                icon="close"
+                accessibilityLabel={t('common.actions.close')}
+                onPress={onClose}
+              />
+            </Row>
           </Row>
         </View>
         <View style={styles.content}>{children}</View>

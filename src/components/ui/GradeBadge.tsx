@@ -11,12 +11,19 @@ interface GradeBadgeProps {
   grade: keyof typeof gradeColors | null;
   size?: number;
   isStale?: boolean;
+  isOnHero?: boolean;
 }
 
-export function GradeBadge({ grade, size = 28, isStale = false }: GradeBadgeProps): ReactNode {
+export function GradeBadge({
+  grade,
+  size = 28,
+  isStale = false,
+  isOnHero = false,
+}: GradeBadgeProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const palette = grade && !isStale ? gradeColors[grade] : null;
+  const outlineColor = isOnHero ? colors.onHeroMuted : colors.textMuted;
   const label = grade
     ? t(isStale ? 'common.grade.staleLabel' : 'common.grade.label', { grade })
     : t('common.grade.none');
@@ -30,13 +37,13 @@ export function GradeBadge({ grade, size = 28, isStale = false }: GradeBadgeProp
         { width: size, height: size, borderRadius: getTileRadius(size) },
         palette
           ? { backgroundColor: palette.fill }
-          : [styles.dashed, { borderColor: colors.borderStrong, backgroundColor: colors.cardFill }],
+          : [styles.dashed, { borderColor: outlineColor }],
       ]}
     >
       <Text
         allowFontScaling={false}
         style={{
-          color: palette?.text ?? colors.textMuted,
+          color: palette?.text ?? outlineColor,
           fontFamily: fontFamilies.bold,
           fontSize: size * 0.54,
           lineHeight: size * 0.7,

@@ -5,9 +5,18 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { Banner } from './Banner';
 
-export function OfflineBanner({ message }: { message?: string }): ReactNode {
+interface OfflineBannerProps {
+  message?: string;
+  /** Shows the banner although the device reports a connection. */
+  isServerUnreachable?: boolean;
+}
+
+export function OfflineBanner({
+  message,
+  isServerUnreachable = false,
+}: OfflineBannerProps): ReactNode {
   const { t } = useTranslation();
-  if (useIsOnline()) return null;
+  if (useIsOnline() && !isServerUnreachable) return null;
   return (
     <Banner
       icon="cloud-offline-outline"

@@ -13,7 +13,8 @@ interface ProgressBarProps {
   /** From 0 to 1. */
   share: number;
   color?: ColorName;
-  trackColor?: ColorName;
+  /** Null leaves the track transparent. */
+  trackColor?: ColorName | null;
   height?: number;
 }
 
@@ -38,7 +39,10 @@ export function ProgressBar({
   return (
     <View
       aria-hidden
-      style={[barStyle, { backgroundColor: colors[trackColor], overflow: 'hidden' }]}
+      style={[
+        barStyle,
+        { backgroundColor: trackColor ? colors[trackColor] : undefined, overflow: 'hidden' },
+      ]}
     >
       <Animated.View
         style={[

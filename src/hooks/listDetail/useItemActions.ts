@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+
+import { useSnackbar } from '@/components/ui';
+import { MAX_ITEM_COUNT } from '@/domain/lists/limits';
+import type { ItemView, ListView } from '@/domain/lists/views';
+import { useListWrites } from '@/hooks/lists/useListWrites';
+
+import { useValidationMessage } from './useValidationMessage';
+
+interface ItemActions {
+  /** Returns the new items' ids. */
+  addItems: (texts: string[]) => string[];
+  deleteItem: (item: ItemView) => void;
+  buyAgain: (item: ItemView) => void;
+  clearPurchased: () => void;
+}
+
+/** Returns the item writes that report their result in the snackbar. */
+export function useItemActions(list: ListView): ItemActions {
+  const { t } = useTranslation();
+  const writes = useListWrites();
+  const { showSnackbar } = useSnackbar();
+  const getValidationMessage = useValidationMessage();
+
+  function offerUndo(message: string, undo: () => void): void {
+    showSnackbar({ message, actionLabel: t('common.actions.undo'), onAction: undo });
+  }
+
+  return {
+    addItems: (texts) => {
+      const itemIds = writes.addItems(
+        list.id,
+        texts.map((text) => ({ text })),
+      );
+      if (itemIds.length > 1) {
+        offerUndo(t('lists.add.added', { count: itemIds.length }), () =>
+          itemIds.forEach((id) => writes.deleteItem({ id, listId: list.id })),
+        );
+      }
+      return itemIds;
+    },
+    deleteItem: (item) => {
+      writes.deleteItem(item);
+      offerUndo(t('lists.item.deleted', { name: item.name }), () =>
+        writes.restoreItems(list.id, [item]),
+      );
+    },
+    buyAgain: (item) => {
+      if (list.items.length >= MAX_ITEM_COUNT) {
+        showSnackbar({ message: getValidationMessage('listFull') ?? '' });
+        return;
+      }
+      const id = writes.buyAgain(item);
+      offerUndo(t('lists.item.boughtAgain', { name: item.name }), () =>
+        writes.deleteItem({ ...item, id }),
+      );
+    },
+    clearPurchased: () => {
+      const items = writes.clearPurchased(list.id);
+      offerUndo(t('lists.detail.cleared', { count: items.length }), () =>
+        writes.restoreItems(list.id, items),
+      );
+    },
+  };
+}
