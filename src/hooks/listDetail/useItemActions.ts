@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '@/components/ui';
 import { MAX_ITEM_COUNT } from '@/domain/lists/limits';
 import type { ItemView, ListView } from '@/domain/lists/views';
+import { useListSync } from '@/hooks/lists/useListSync';
 import { useListWrites } from '@/hooks/lists/useListWrites';
 
 import { useValidationMessage } from './useValidationMessage';
@@ -18,12 +19,19 @@ interface ItemActions {
 /** Returns the item writes that report their result in the snackbar. */
 export function useItemActions(list: ListView): ItemActions {
   const { t } = useTranslation();
+  const sync = useListSync();
   const writes = useListWrites();
   const { showSnackbar } = useSnackbar();
   const getValidationMessage = useValidationMessage();
 
   function offerUndo(message: string, undo: () => void): void {
     showSnackbar({ message, actionLabel: t('common.actions.undo'), onAction: undo });
+  }
+
+  // Undo runs after later renders, so it reads the items from the store.
+  function removeItems(itemIds: string[]): void {
+    const items = sync.selectList(sync.store.getState(), list.id)?.items ?? [];
+    items.filter(({ id }) => itemIds.includes(id)).forEach(writes.deleteItem);
   }
 
   return {
@@ -33,9 +41,7 @@ export function useItemActions(list: ListView): ItemActions {
         texts.map((text) => ({ text })),
       );
       if (itemIds.length > 1) {
-        offerUndo(t('lists.add.added', { count: itemIds.length }), () =>
-          itemIds.forEach((id) => writes.deleteItem({ id, listId: list.id })),
-        );
+        offerUndo(t('lists.add.added', { count: itemIds.length }), () => removeItems(itemIds));
       }
       return itemIds;
     },
@@ -51,9 +57,7 @@ export function useItemActions(list: ListView): ItemActions {
         return;
       }
       const id = writes.buyAgain(item);
-      offerUndo(t('lists.item.boughtAgain', { name: item.name }), () =>
-        writes.deleteItem({ ...item, id }),
-      );
+      offerUndo(t('lists.item.boughtAgain', { name: item.name }), () => removeItems([id]));
     },
     clearPurchased: () => {
       const items = writes.clearPurchased(list.id);

@@ -5,13 +5,17 @@ import type { ListView } from '@/domain/lists/views';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useFormat } from '@/hooks/useFormat';
 
-type ItemAmount = Pick<ListItem, 'quantity' | 'unit' | 'massKg'>;
+type ItemAmount = Pick<ListItem, 'quantity' | 'unit' | 'massKg'> &
+  Partial<Pick<ListItem, 'packageSize'>>;
 
 /** Returns a function that gives an item's amount as written, or else the amount that was assumed. */
 export function useAmountLabel(): (item: ItemAmount) => string {
   const { t } = useTranslation();
   const { formatAmount, formatMass } = useFormat();
-  return ({ quantity, unit, massKg }) => {
+  return ({ quantity, unit, massKg, packageSize }) => {
+    if (quantity !== null && packageSize) {
+      return `${formatAmount(quantity, unit)} × ${formatAmount(packageSize.quantity, packageSize.unit)}`;
+    }
     if (quantity !== null) return formatAmount(quantity, unit ?? 'piece');
     return massKg ? t('lists.row.about', { amount: formatMass(massKg) }) : '';
   };

@@ -12,8 +12,13 @@ export function useShareAsText(list: ListView): () => Promise<void> {
   const { shareSheet } = useServices();
 
   const formatHeading = (title: string): string => t('lists.detail.textHeading', { title });
-  const formatLine = ({ quantity, unit, name }: ItemView): string =>
-    ['-', formatAmount(quantity, unit), name].filter(Boolean).join(' ');
+
+  function formatLine({ quantity, unit, packageSize, name }: ItemView): string {
+    const amount = packageSize
+      ? `${formatAmount(quantity, null)} x ${formatAmount(packageSize.quantity, packageSize.unit)}`
+      : formatAmount(quantity, unit);
+    return ['-', amount, name].filter(Boolean).join(' ');
+  }
 
   return () => {
     const unpurchasedItems = list.items.filter((item) => !item.purchased);

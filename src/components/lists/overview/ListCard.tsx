@@ -73,7 +73,7 @@ type SectionProps = Pick<ListCardProps, 'list' | 'isHero'>;
 function Heading({ list, isHero }: SectionProps): ReactNode {
   const { t } = useTranslation();
   const { formatCo2 } = useFormat();
-  const details = [t('lists.itemCount', { count: list.itemCount })];
+  const details: string[] = [t('lists.itemCount', { count: list.itemCount })];
   if (list.totalCo2Kg !== null) details.push(formatCo2(list.totalCo2Kg));
   return (
     <Column isFlexible gap={2} align="flex-start">
