@@ -15,6 +15,11 @@ const Host = "recipes.example"
 //go:embed pages
 var pages embed.FS
 
+// PancakesPhoto is a JPEG of a printed recipe.
+//
+//go:embed photos/pancakes.jpg
+var PancakesPhoto []byte
+
 // Site is an HTTP transport that answers for Host in memory, and sends every
 // other request through the production transport.
 type Site struct {

@@ -41,9 +41,9 @@ var (
 		`(quarter of an hour|quart d['’]heure)|(an hour and a half)|(\ban hour)|(\ba minute)`
 	fixedDurationSeconds = []float64{1800, 2700, 900, 5400, 3600, 60}
 	durationPattern      = regexp.MustCompile(`(?i)(?:` + fixedDurationPattern + `|` +
-		`(?P<number>` + numberPattern + `)(?P<half> and a half)?(?: ?(?:-|–|—|to|or|and|à|ou|et) ?(?:` + numberPattern + `))?` +
+		`(?P<number>` + numberPattern + `)(?P<half> and a half)?(?: ?(?:-|–|—|to|or|and|à|ou|et) ?(?P<upperBound>` + numberPattern + `))?` +
 		`[ -]?(?:more |further |extra |bonnes |petites )?(?P<unit>` + unitPattern + `)` +
-		`(?:(?P<trailingHalf> et demie| and a half)|(?P<compactMinutes>[0-5]\d)(?: ?min)?|,? (?:and |et )?(?P<minutes>\d\d?) ?(?:minutes?|mins?|mn)| (?P<spacedMinutes>15|30|45))?` +
+		`(?:(?P<trailingHalf> et demie| and a half)|(?P<compactMinutes>[0-5]\d)(?: ?min)?|,? (?:and |et )?(?P<minutes>\d\d?) ?(?:minutes?|mins?|mn)| (?P<spacedMinutes>[0-5][05]))?` +
 		`)(?P<end>$|[^\pL\d°])`)
 	rangeConnector = regexp.MustCompile(`(?i)^ ?(?:-|–|to|à) ?$`)
 	numberPart     = regexp.MustCompile(`\d+/\d|\d+(?:[.,]\d+)?|[½¼¾]|\pL+`)
@@ -54,6 +54,7 @@ func FindTimers(step string) []Timer {
 	var timers []Timer
 	previousEnd := 0
 	for _, match := range durationPattern.FindAllStringSubmatchIndex(step, -1) {
+		dropFalseLowerBound(step, match)
 		start, end := match[0], match[2*durationPattern.SubexpIndex("end")]
 		seconds := int(math.Round(readSeconds(step, match)))
 		switch {
@@ -68,19 +69,35 @@ func FindTimers(step string) []Timer {
 	return timers
 }
 
+// dropFalseLowerBound makes a match such as "180 and 20 minutes", which is no range, start at its second number.
+func dropFalseLowerBound(step string, match []int) {
+	lower, upper := 2*durationPattern.SubexpIndex("number"), 2*durationPattern.SubexpIndex("upperBound")
+	if match[upper] >= 0 && parseNumber(readGroup(step, match, "number")) > parseNumber(readGroup(step, match, "upperBound")) &&
+		parseNumber(readGroup(step, match, "upperBound")) >= 1 {
+		match[0], match[lower], match[lower+1] = match[upper], match[upper], match[upper+1]
+	}
+}
+
+// readGroup returns "" for a group that did not take part in the match.
+func readGroup(step string, match []int, name string) string {
+	index := 2 * durationPattern.SubexpIndex(name)
+	return strings.ToLower(step[max(match[index], 0):max(match[index+1], 0)])
+}
+
 func readSeconds(step string, match []int) float64 {
 	for index, seconds := range fixedDurationSeconds {
 		if match[2*(index+1)] >= 0 {
 			return seconds
 		}
 	}
-	getGroup := func(name string) string {
-		index := 2 * durationPattern.SubexpIndex(name)
-		return strings.ToLower(step[max(match[index], 0):max(match[index+1], 0)])
-	}
+	getGroup := func(name string) string { return readGroup(step, match, name) }
 	value := parseNumber(getGroup("number"))
 	if getGroup("half")+getGroup("trailingHalf") != "" {
 		value += 0.5
+	}
+	// In "1-1/2 hours" and "1 and ½ hours" the second number is a fraction of the first.
+	if fraction := parseNumber(getGroup("upperBound")); fraction < 1 {
+		value += fraction
 	}
 	switch getGroup("unit")[0] {
 	case 'h':

@@ -87,7 +87,7 @@ func joinAmountBlocks(blocks []block) []block {
 
 func extractVisibleText(document *node) Draft {
 	blocks := joinAmountBlocks(readBlocks(document))
-	ingredients, _ := findIngredients(blocks)
+	ingredients := findIngredients(blocks)
 	draft := Draft{
 		Title:           findPageTitle(document, blocks),
 		Servings:        findServings(blocks),

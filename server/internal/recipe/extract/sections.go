@@ -14,7 +14,8 @@ const minAmountCount = 3
 
 // findIngredients returns the most convincing ingredient list: one under a
 // heading if there is any, and the one with the most amounts among those.
-func findIngredients(blocks []block) (span, bool) {
+// The span is empty if there is none.
+func findIngredients(blocks []block) span {
 	var best span
 	for index := 0; index < len(blocks); {
 		if !isIngredientsHeading(blocks[index].text) {
@@ -28,8 +29,9 @@ func findIngredients(blocks []block) (span, bool) {
 		index = max(candidate.end, index+1)
 	}
 	if best.amountCount >= 2 {
-		return best, true
+		return best
 	}
+	best = span{}
 	for index := 0; index < len(blocks); {
 		candidate := readIngredientRun(blocks, index)
 		if candidate.amountCount >= minAmountCount && candidate.amountCount > best.amountCount && hasMeasurement(blocks[candidate.start:candidate.end]) {
@@ -41,7 +43,7 @@ func findIngredients(blocks []block) (span, bool) {
 	for best.start > 0 && blocks[best.start].list != nil && blocks[best.start-1].list == blocks[best.start].list && blocks[best.start].list.tag != "table" {
 		best.start--
 	}
-	return best, best.amountCount > 0
+	return best
 }
 
 // readIngredientSection reads from start, which follows a heading, to the next section.

@@ -8,29 +8,63 @@ import (
 	"unicode/utf8"
 )
 
-var markdownHeading = regexp.MustCompile(`^#{1,6} `)
+var (
+	markdownHeading = regexp.MustCompile(`^#{1,6} `)
+	// listComma separates ingredients on one line; a decimal comma has no space after it.
+	listComma = regexp.MustCompile(`[,;] `)
+)
+
+// layout holds what differs between typed text and a photographed page.
+type layout struct {
+	// minAmountCount is the number of lines with an amount that a list without a heading needs.
+	minAmountCount int
+	// startsWithTitle is false where the end of another recipe may come first.
+	startsWithTitle bool
+}
+
+var (
+	typedLayout = layout{minAmountCount: 2, startsWithTitle: true}
+	photoLayout = layout{minAmountCount: minAmountCount}
+)
 
 // ParseText extracts a recipe from text that was typed or pasted.
 func ParseText(text string) (Draft, error) {
-	return parseLines(splitLines(text), 2)
+	return parseLines(splitLines(text), typedLayout)
 }
 
 func splitLines(text string) []string {
 	return strings.Split(strings.NewReplacer("\r\n", "\n", "\r", "\n", "**", "").Replace(text), "\n")
 }
 
-// parseLines reads the first recipe of rawLines. Without a heading, its
-// ingredient list must have at least minAmounts lines with an amount.
-func parseLines(rawLines []string, minAmounts int) (Draft, error) {
-	lines := make([]string, len(rawLines))
-	for index, rawLine := range rawLines {
-		lines[index] = removePrefix(bullet, removePrefix(markdownHeading, cleanText(rawLine)))
+// splitInlineHeading puts the heading of "Ingredients: 2 eggs, salt" and each entry on its own line.
+func splitInlineHeading(line string) []string {
+	heading, content, _ := strings.Cut(line, ":")
+	switch content = strings.TrimSpace(content); {
+	case content == "" || isMetadata(line) || isMetadata(content):
+		return []string{line}
+	case isIngredientsHeading(heading):
+		return append([]string{heading}, listComma.Split(content, -1)...)
+	case isStepsHeading(heading):
+		return []string{heading, content}
+	default:
+		return []string{line}
 	}
-	ingredients, isFound := findTextIngredients(lines, minAmounts)
+}
+
+// parseLines reads the first recipe of rawLines.
+func parseLines(rawLines []string, layout layout) (Draft, error) {
+	var lines []string
+	for _, rawLine := range rawLines {
+		lines = append(lines, splitInlineHeading(removePrefix(bullet, removePrefix(markdownHeading, cleanText(rawLine))))...)
+	}
+	ingredients, isFound := findTextIngredients(lines, layout)
 	if !isFound {
 		return Draft{}, ErrNoRecipe
 	}
-	draft := Draft{Title: findTextTitle(lines[:ingredients.start], ingredients.hasHeading), Steps: readTextSteps(lines[ingredients.end:])}
+	draft := Draft{
+		Title: findTextTitle(lines[:ingredients.start], layout.startsWithTitle || ingredients.hasHeading),
+		Steps: readTextSteps(lines[ingredients.end:]),
+	}
 	for _, line := range lines[ingredients.start:ingredients.end] {
 		if !isMetadata(line) {
 			draft.IngredientLines = append(draft.IngredientLines, removePrefix(stepNumber, line))
@@ -47,7 +81,7 @@ func parseLines(rawLines []string, minAmounts int) (Draft, error) {
 	return draft, nil
 }
 
-func findTextIngredients(lines []string, minAmounts int) (span, bool) {
+func findTextIngredients(lines []string, layout layout) (span, bool) {
 	if index := slices.IndexFunc(lines, isIngredientsHeading); index >= 0 {
 		list := readTextIngredients(lines, index+1)
 		list.hasHeading = true
@@ -59,8 +93,8 @@ func findTextIngredients(lines []string, minAmounts int) (span, bool) {
 			continue
 		}
 		list := readTextIngredients(lines, index)
-		if list.amountCount >= minAmounts {
-			list.start = findListStart(lines, index)
+		if list.amountCount >= layout.minAmountCount {
+			list.start = findListStart(lines, index, layout)
 			return list, true
 		}
 		index = max(index, list.end-1)
@@ -70,16 +104,19 @@ func findTextIngredients(lines []string, minAmounts int) (span, bool) {
 
 // findListStart includes the lines without an amount, such as "olive oil", that
 // directly precede the first amount, but leaves one line for the title.
-func findListStart(lines []string, firstAmountIndex int) int {
+func findListStart(lines []string, firstAmountIndex int, layout layout) int {
 	start := firstAmountIndex
 	for start > 0 && lines[start-1] != "" && countWords(lines[start-1]) <= 5 && !isMetadata(lines[start-1]) {
 		start--
 	}
-	isOnlyTextAbove := !slices.ContainsFunc(lines[:start], hasLetter)
-	if start < firstAmountIndex && (isOnlyTextAbove || !startsWithLowercase(lines[start]) && !IsSectionHeading(lines[start])) {
-		return start + 1
+	if start == firstAmountIndex {
+		return start
 	}
-	return start
+	hasTextAbove := slices.ContainsFunc(lines[:start], hasLetter)
+	if hasTextAbove && (layout.startsWithTitle || startsWithLowercase(lines[start]) || IsSectionHeading(lines[start])) {
+		return start
+	}
+	return start + 1
 }
 
 func readTextIngredients(lines []string, start int) span {
@@ -88,20 +125,24 @@ func readTextIngredients(lines []string, start int) span {
 		line := lines[list.end]
 		if hasAmount(removePrefix(stepNumber, line)) {
 			list.amountCount++
-		} else if isStepsHeading(line) || matchesHeading(endHeading, line) || isInstruction(line) || countWords(line) > 8 {
+			continue
+		}
+		precedesAmount := !endsSentence(line) && list.end+1 < len(lines) && leadingAmount.MatchString(lines[list.end+1]) &&
+			hasAmount(removePrefix(stepNumber, lines[list.end+1]))
+		isProse := isInstruction(line) || countWords(line) > 8
+		if isStepsHeading(line) || matchesHeading(endHeading, line) || isProse && !precedesAmount {
 			break
 		}
 	}
 	return list
 }
 
-// findTextTitle returns the short line nearest above the ingredients. Above an
-// ingredients heading there may be an introduction, so there it returns the first.
-func findTextTitle(linesAbove []string, hasHeading bool) string {
+// findTextTitle returns the first short line above the ingredients, or else the nearest.
+func findTextTitle(linesAbove []string, isFirst bool) string {
 	candidates := slices.DeleteFunc(slices.Clone(linesAbove), func(line string) bool {
 		return !hasWord(line) || countWords(line) > 12 || isMetadata(line) || isIngredientsHeading(line)
 	})
-	if !hasHeading {
+	if !isFirst {
 		slices.Reverse(candidates)
 	}
 	return strings.TrimRight(getFirst(candidates), " .:")

@@ -10,7 +10,7 @@ var (
 	// columnGap is a run of spaces, or the full stop of one ingredient before the amount of another.
 	columnGap = regexp.MustCompile(`\S( {3,}|\t)\S|\pL{3}[.,]( +)(?:\S{0,2}\d\S?|lg) \pL`)
 	// illegibleFraction is what OCR makes of "½" or "¼": a singular measure never follows a number above 1.
-	illegibleFraction = regexp.MustCompile(`^([\d%¥‘'Vl¢]{1,2}[%g¢]|[1-4¥‘'Vl][2-9]|[%¥])[ .]+((?:[ce]up|c|¢|teaspoon|tablespoon|pound|pint)(?: .*)?)$`)
+	illegibleFraction = regexp.MustCompile(`^([\d%¥‘'Vl¢]{1,2}[%g¢]|[1-4¥‘'Vl][2-9]|[%¥])[ .]+((?:[ce]up|c|¢|teaspoon|tablespoon|pint)(?: .*)?)$`)
 	// illegibleMixedNumber is what OCR makes of "1½".
 	illegibleMixedNumber = regexp.MustCompile(`^([1-9])(?:[14]?[%¥$]|1[46]|[1-3]g) +((?:cups|c|¢|teaspoons|tablespoons) .*)$`)
 	misreadUnits         = strings.NewReplacer(" Ibs", " lbs", " Ib ", " lb ", " Ib.", " lb.", " eup", " cup", " c¢ ", " c ", " ¢ ", " c ")
@@ -28,7 +28,7 @@ func ParseTranscript(transcript string) (Draft, error) {
 			repairedLines = append(repairedLines, trimIngredient(lines[index]))
 		}
 	}
-	draft, err := parseLines(lines, minAmountCount)
+	draft, err := parseLines(lines, photoLayout)
 	if err != nil {
 		return Draft{}, err
 	}

@@ -3,6 +3,7 @@ package extract
 import (
 	"regexp"
 	"strings"
+	"unicode"
 )
 
 // Section headings are recognized in the languages in which most recipes are published.
@@ -36,7 +37,8 @@ var (
 	duration           = regexp.MustCompile(`(?i)\d ?(?:min|mn|h\b|hours?|hrs?|heures?)|\b(?:time|temps)\b`)
 	servingsPhrase     = regexp.MustCompile(`(?i)\b(?:serves|servings?|yields?|makes|portions?) ?:? ?(?:about )?\d+|` +
 		`\d+(?: ?(?:-|–|to|à) ?\d+)? ?(?:servings|portions?|people|persons|personnes|pers\b|parts\b|personen|portionen|порци)`)
-	metadataLine = regexp.MustCompile(`(?i)^(?:(?:prep(?:aration)?|cook(?:ing)?|total|ready in|temps|pr[eé]paration|cuisson|repos|difficult\pL+)` +
+	portionsOfFood = regexp.MustCompile(`(?i)^\d+ (?:portions?|servings|parts) \pL`)
+	metadataLine   = regexp.MustCompile(`(?i)^(?:(?:prep(?:aration)?|cook(?:ing)?|total|ready in|temps|pr[eé]paration|cuisson|repos|difficult\pL+)` +
 		wordEnd + `.{0,25}\d.{0,12}|\d+ ?(?:min\pL*|hours?|hrs?|kcal|calories|comments?|reviews?|votes?)|(?:\d ?x ?)+|metric|imperial|us customary)$`)
 	leadingAmount = regexp.MustCompile(`(?i)^(?:` + amountPattern +
 		`|(?:an?|one|two|three|four|six|half|few|some|pinch|dash|handful|une?|deux|trois|quelques|pincée|(?:juice|zest|rind|jus|zeste) (?:of|de))` + wordEnd + `)`)
@@ -74,7 +76,7 @@ func isBareName(text string) bool {
 
 // isMetadata reports whether text gives a yield or a time, or labels a control.
 func isMetadata(text string) bool {
-	return matchesHeading(metadataLine, text) || matchesHeading(servingsPhrase, text)
+	return matchesHeading(metadataLine, text) || matchesHeading(servingsPhrase, text) && !portionsOfFood.MatchString(text)
 }
 
 // hasAmount reports whether text reads as an ingredient with an amount.
@@ -95,7 +97,14 @@ func isInstruction(text string) bool {
 	if cookingVerb.MatchString(unnumberedText) {
 		return true
 	}
-	return !leadingAmount.MatchString(unnumberedText) && countWords(text) > 9 && strings.ContainsAny(text, ".!")
+	if countWords(text) <= 9 {
+		return false
+	}
+	if leadingAmount.MatchString(unnumberedText) {
+		// "A" and "One" also start sentences.
+		return endsSentence(text) && !strings.ContainsFunc(unnumberedText, unicode.IsNumber)
+	}
+	return strings.ContainsAny(text, ".!")
 }
 
 // removePrefix removes the match of an anchored pattern.

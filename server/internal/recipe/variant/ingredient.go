@@ -1,6 +1,7 @@
 package variant
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 
@@ -40,7 +41,7 @@ type Swap struct {
 	Tip        string
 }
 
-var stapleFoodIDs = []string{catalog.TapWaterID, "salt", "black-pepper"}
+var stapleFoodIDs = []string{catalog.TapWaterID, "ice", "salt", "sea-salt", "kosher-salt", "flaky-salt", "black-pepper"}
 
 // IsStaple reports whether a shopper is assumed to have the ingredient at home.
 func (i Ingredient) IsStaple() bool {
@@ -81,12 +82,14 @@ func readIngredients(foods *catalog.Catalog, lines []Line, userLocale locale.Loc
 	return ingredients
 }
 
+var commentStart = regexp.MustCompile(`(?i)[,(;]| - | (?:to taste|to serve|as needed|for|plus|pour|à volonté|selon)\b`)
+
 // shortenName turns "onion, finely chopped" into "Onion". Where the part before
 // the comment does not name the food, as in "boneless, skinless chicken", it uses the food's name.
 func shortenName(foods *catalog.Catalog, estimate footprint.Estimate, userLocale locale.Locale) string {
 	name := estimate.Name
-	if index := strings.IndexAny(name, ",(;"); index > 0 {
-		name = strings.TrimSpace(name[:index])
+	if match := commentStart.FindStringIndex(name); match != nil && match[0] > 0 {
+		name = strings.TrimSpace(name[:match[0]])
 		if estimate.Food != nil && foods.Match(name, userLocale) != estimate.Food {
 			return estimate.Food.GetName(userLocale)
 		}
