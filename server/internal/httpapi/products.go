@@ -56,7 +56,7 @@ func (h *ProductHandler) searchByName(ctx context.Context, params generated.Find
 		Products: mapSlice(page.Products, func(found product.Product) generated.ProductSummary {
 			return toAPIProductSummary(found, user.GetLocale())
 		}),
-		NextCursor: toNullableText(page.NextCursor),
+		NextCursor: toNullable(page.NextCursor),
 	})
 	return result, err
 }

@@ -12,13 +12,11 @@ import (
 func toAPIProductSummary(source product.Product, userLocale locale.Locale) generated.ProductSummary {
 	summary := generated.ProductSummary{
 		ID:             source.ID,
-		Barcode:        toNullableText(source.Barcode),
+		Barcode:        toNullable(source.Barcode),
 		Name:           source.Name,
-		Brand:          toNullableText(source.Brand),
+		Brand:          toNullable(source.Brand),
 		Certifications: source.ListCertificationNames(userLocale.Language),
-		Impacts: mapSlice(footprint.ListImpacts(source.Food, userLocale.Language), func(impact footprint.Impact) generated.Impact {
-			return generated.Impact{Category: generated.ImpactCategory(impact.Category), Share: impact.Share, Note: impact.Note}
-		}),
+		Impacts:        toAPIImpacts(footprint.ListImpacts(source.Food, userLocale.Language)),
 	}
 	if size := source.PackageSize; !size.IsZero() {
 		summary.PackageSize = &generated.ProductPackageSize{Quantity: size.Quantity, Unit: generated.ProductPackageUnit(size.Unit)}
@@ -64,11 +62,4 @@ func toAPIProduct(source product.Product, alternatives []product.Alternative, us
 			}
 		}),
 	}
-}
-
-func toNullableText(text string) *string {
-	if text == "" {
-		return nil
-	}
-	return &text
 }

@@ -51,7 +51,7 @@ func (h *ProductHandler) ListScans(ctx context.Context, request generated.ListSc
 			Product:   toAPIProductSummary(entry.Product, user.GetLocale()),
 		}
 	})
-	return generated.ListScans200JSONResponse{Scans: scans, NextCursor: toNullableText(page.NextCursor)}, nil
+	return generated.ListScans200JSONResponse{Scans: scans, NextCursor: toNullable(page.NextCursor)}, nil
 }
 
 // GetScanSummary implements GET /scans/summary.
