@@ -30,7 +30,7 @@ type Alternative struct {
 // It is the most popular product in the user's region that respects the user's exclusions,
 // else the generic food.
 func (s *Service) ListAlternatives(ctx context.Context, user account.User, original Product) ([]Alternative, error) {
-	exclusions := toExclusions(user.Exclusions)
+	exclusions := user.GetExclusions()
 	source := footprint.Estimate{Amount: original.PackageSize, Food: original.Food, Figures: original.Figures}
 	options := footprint.ListSwapOptions(source, user.GetLocale(), footprint.SwapFilter{Exclusions: exclusions})
 	alternatives := make([]Alternative, len(options))

@@ -14,6 +14,8 @@ const SIGNED_IN_ROUTES = [
 
   'scan',
   'product/[id]',
+  'scan-history',
+  'compare',
 
   'guide/[id]',
   'guide/new',

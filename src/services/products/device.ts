@@ -1,5 +1,6 @@
+import { cameraScanner } from './cameraScanner';
 import type { ProductServices } from './types';
 
 export function createProductServices(): ProductServices {
-  return {};
+  return { scanner: cameraScanner };
 }

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ProductScreen } from '@/components/products/detail/ProductScreen';
+
+export default function ProductRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <ProductScreen productId={id} />;
+}

@@ -1,0 +1,13 @@
+import type { ProductSummary } from '@/api/generated';
+import { useListWrites } from '@/hooks/lists/useListWrites';
+
+const MAX_ITEM_NAME_LENGTH = 80;
+
+/** Returns a function that adds one package of a product to a list, also offline. */
+export function useAddProductToList(): (listId: string, product: ProductSummary) => void {
+  const { addItems } = useListWrites();
+  return (listId, product) => {
+    const text = [...product.name].slice(0, MAX_ITEM_NAME_LENGTH).join('');
+    addItems(listId, [{ text, productId: product.id }]);
+  };
+}

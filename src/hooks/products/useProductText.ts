@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ProductSummary } from '@/api/generated';
+import { useFormat } from '@/hooks/useFormat';
+
+interface ProductText {
+  /** The stated size, else the typical package's mass, else an empty string. */
+  formatSize(product: ProductSummary): string;
+  /** "Any brand" for a generic food, and an empty string for a product that names no brand. */
+  formatBrand(product: ProductSummary): string;
+  formatSubtitle(product: ProductSummary): string;
+}
+
+export function joinDetails(details: (string | null | undefined | false)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+export function useProductText(): ProductText {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  function formatSize({ packageSize, massKg }: ProductSummary): string {
+    if (!packageSize) return massKg === null ? '' : format.formatMass(massKg);
+    return packageSize.unit === 'piece'
+      ? t('products.pieceCount', { count: packageSize.quantity })
+      : format.formatConvertedAmount(packageSize.quantity, packageSize.unit);
+  }
+
+  function formatBrand({ barcode, brand }: ProductSummary): string {
+    return barcode === null ? t('products.generic') : (brand ?? '');
+  }
+
+  return {
+    formatSize,
+    formatBrand,
+    formatSubtitle: (product) => joinDetails([formatBrand(product), formatSize(product)]),
+  };
+}
