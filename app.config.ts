@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
 
 const BUNDLE_IDENTIFIER = 'app.punnet.mobile';
 const CAMERA_PERMISSION = 'Punnet uses the camera to scan barcodes and to photograph recipes.';
@@ -134,4 +135,11 @@ const config: ExpoConfig = {
   experiments: { typedRoutes: true, reactCompiler: true },
 };
 
-export default config;
+// Android caps AsyncStorage at 6 MB by default, and a full cache would block the write queue.
+export default withGradleProperties(config, (gradleConfig) => {
+  const key = 'AsyncStorage_db_size_in_MB';
+  if (!gradleConfig.modResults.some((entry) => 'key' in entry && entry.key === key)) {
+    gradleConfig.modResults.push({ type: 'property', key, value: '64' });
+  }
+  return gradleConfig;
+});

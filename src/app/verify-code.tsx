@@ -4,6 +4,10 @@ import type { ReactNode } from 'react';
 import { VerifyCodeScreen } from '@/components/auth/VerifyCodeScreen';
 
 export default function VerifyCodeRoute(): ReactNode {
-  const { email } = useLocalSearchParams<{ email?: string }>();
-  return email ? <VerifyCodeScreen email={email} /> : <Redirect href="/sign-in" />;
+  const { email, linkToken } = useLocalSearchParams<{ email?: string; linkToken?: string }>();
+  return email ? (
+    <VerifyCodeScreen email={email} linkToken={linkToken} />
+  ) : (
+    <Redirect href="/sign-in" />
+  );
 }

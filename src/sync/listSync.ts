@@ -2,7 +2,7 @@ import type { Client } from '@/api/generated/client';
 import type { Author } from '@/domain/lists/placeholders';
 import type { KeyValueStorage, Unsubscribe } from '@/services/types';
 
-import { readState, writeStateChanges } from './persistence';
+import { readState, selectSnapshotsToKeep, writeStateChanges } from './persistence';
 import { createSelectors } from './selectors';
 import { createSnapshotLoader } from './snapshots';
 import { addNotice, createSyncStore } from './state';
@@ -53,7 +53,8 @@ export function createListSync(options: ListSyncOptions) {
       const stored = await readState(storage);
       const earlyWrites = store.getState().writes;
       const writes = earlyWrites.length > 0 ? [...stored.writes, ...earlyWrites] : stored.writes;
-      store.setState({ ...stored, writes, isRestored: true });
+      const snapshots = selectSnapshotsToKeep(stored);
+      store.setState({ ...stored, snapshots, writes, isRestored: true });
       writeStateChanges(storage, store.getState(), stored).catch(reportStorageFailure);
       return true;
     } catch {

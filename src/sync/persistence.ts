@@ -12,6 +12,9 @@ const SUMMARIES_KEY = 'sync.v1.summaries';
 const CLOCK_OFFSET_KEY = 'sync.v1.clockOffsetMs';
 const SNAPSHOT_KEY_PREFIX = 'sync.v1.list.';
 
+/** Bounds the time that start-up spends on parsing, and the space that old lists take. */
+const MAX_RESTORED_SNAPSHOT_COUNT = 40;
+
 const snapshotSchema = z.object({ list: zShoppingList, etag: z.string().nullable() });
 
 // One invalid entry must not discard the other writes.
@@ -35,6 +38,21 @@ export async function readState(storage: KeyValueStorage): Promise<PersistedStat
     readSnapshots(storage),
   ]);
   return { writes: writes.filter((write) => write !== null), summaries, clockOffsetMs, snapshots };
+}
+
+/** Returns the snapshots of the most recently changed lists and of the lists that have writes. */
+export function selectSnapshotsToKeep({
+  snapshots,
+  writes,
+}: PersistedState): SyncState['snapshots'] {
+  const writtenIds = new Set(writes.map((write) => write.listId));
+  return Object.fromEntries(
+    Object.values(snapshots)
+      .filter((snapshot) => snapshot !== undefined)
+      .sort((first, second) => Date.parse(second.list.updatedAt) - Date.parse(first.list.updatedAt))
+      .filter(({ list }, index) => index < MAX_RESTORED_SNAPSHOT_COUNT || writtenIds.has(list.id))
+      .map((snapshot) => [snapshot.list.id, snapshot]),
+  );
 }
 
 /**

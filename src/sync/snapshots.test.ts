@@ -93,6 +93,19 @@ describe('list snapshots', () => {
     expect(sync.selectOverviews(sync.store.getState())).toMatchObject([{ name: 'Weekly shop' }]);
   });
 
+  it('keeps the 40 most recent snapshots at start-up', async () => {
+    const { sync, storage } = await startListSync();
+    for (let index = 10; index < 50; index++) {
+      const id = `00000000-0000-4000-8000-0000000001${index}`;
+      await sync.storeListFrom(async () => buildList({ id, updatedAt: '2026-02-01T00:00:00Z' }));
+    }
+
+    const restarted = await startListSync({ storage, routes: {} });
+
+    expect(Object.keys(restarted.sync.store.getState().snapshots)).toHaveLength(40);
+    expect(await storage.getItem(`sync.v1.list.${LIST_ID}`)).toBeNull();
+  });
+
   it('fetches every page of summaries', async () => {
     const secondList = buildList({ id: '00000000-0000-4000-8000-0000000000a2', name: 'Picnic' });
     const getPage = ({ query }) => ({

@@ -36,6 +36,20 @@ describe('VerifyCodeScreen', () => {
     );
   });
 
+  it('confirms a provider sign-in when it has a link token', async () => {
+    const { api } = renderWithProviders(
+      <VerifyCodeScreen email="maya@example.com" linkToken="link" />,
+      { user: null },
+    );
+
+    fireEvent.changeText(screen.getByLabelText('6-digit code'), '123456');
+
+    await screen.findByText('Needs connection');
+    expect(api.requests).toMatchObject([
+      { route: 'POST /auth/confirm', body: { linkToken: 'link', code: '123456' } },
+    ]);
+  });
+
   it('offers a new code after 30 seconds', async () => {
     jest.useFakeTimers();
     renderScreen({ 'POST /auth/email': { status: 204 } });

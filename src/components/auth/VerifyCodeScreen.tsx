@@ -57,11 +57,17 @@ function ResendButton({ email, onSent, onError }: ResendButtonProps): ReactNode 
   );
 }
 
-export function VerifyCodeScreen({ email }: { email: string }): ReactNode {
+interface VerifyCodeScreenProps {
+  email: string;
+  /** Set when the code confirms an Apple or Google sign-in. */
+  linkToken?: string;
+}
+
+export function VerifyCodeScreen({ email, linkToken }: VerifyCodeScreenProps): ReactNode {
   const { t } = useTranslation();
   const clipboard = useClipboard();
   const getErrorMessage = useErrorMessage();
-  const verifyCode = useVerifySignInCode(email);
+  const verifyCode = useVerifySignInCode(email, linkToken);
   const [code, setCode] = useState('');
   const [error, setError] = useState<string>();
   const showError = (cause: unknown) => setError(getErrorMessage(cause));

@@ -8,7 +8,6 @@ import {
   ErrorState,
   IconButton,
   ListRow,
-  Row,
   RowGroup,
   SectionHeader,
   Tag,
@@ -43,18 +42,16 @@ function MemberRow({ member, index, onRemove }: MemberRowProps): ReactNode {
           : t('sharing.members.joined', { date: formatDate(member.joinedAt) })
       }
       trailing={
-        <Row gap={0}>
-          {onRemove ? (
-            <IconButton
-              variant="plain"
-              icon="person-remove-outline"
-              accessibilityLabel={t('sharing.members.remove', { name })}
-              onPress={onRemove}
-            />
-          ) : (
-            <Tag tone={isOwner ? 'brand' : 'neutral'} label={t(`sharing.members.${member.role}`)} />
-          )}
-        </Row>
+        onRemove ? (
+          <IconButton
+            variant="plain"
+            icon="person-remove-outline"
+            accessibilityLabel={t('sharing.members.remove', { name })}
+            onPress={onRemove}
+          />
+        ) : (
+          <Tag tone={isOwner ? 'brand' : 'neutral'} label={t(`sharing.members.${member.role}`)} />
+        )
       }
     />
   );

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { sendSignInCode, verifySignInCode } from '@/api/generated';
+import { confirmProviderSignIn, sendSignInCode, verifySignInCode } from '@/api/generated';
 import { callApi } from '@/api/request';
 
 import { useDeviceSettings, useStartSession } from './useStartSession';
@@ -11,12 +11,16 @@ export function useSendSignInCode() {
   });
 }
 
-/** Exchanges the code passed to `mutate` for a session. */
-export function useVerifySignInCode(email: string) {
+/** Exchanges the code passed to `mutate` for a session. `linkToken` names an identity to link. */
+export function useVerifySignInCode(email: string, linkToken?: string) {
   const device = useDeviceSettings();
   const startSession = useStartSession();
   return useMutation({
-    mutationFn: async (code: string) =>
-      startSession(await callApi(verifySignInCode({ body: { email, code, device } }))),
+    mutationFn: async (code: string) => {
+      const request = linkToken
+        ? confirmProviderSignIn({ body: { linkToken, code, device } })
+        : verifySignInCode({ body: { email, code, device } });
+      await startSession(await callApi(request));
+    },
   });
 }

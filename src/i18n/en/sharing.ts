@@ -40,7 +40,7 @@ export const sharing = {
     subtitle: 'Enter the code from your invite, or paste the whole message.',
     linkTitle: 'You’re invited',
     linkMessage: 'Join to plan and shop together. Changes show up for everyone straight away.',
-    placeholder: 'K7PM 4XQ2',
+    placeholder: '8 letters and digits',
     paste: 'Paste invite',
     invalid: 'An invite code has 8 letters and digits.',
     submit: 'Join list',

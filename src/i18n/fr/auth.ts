@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const auth: Translation<typeof english> = {
   appName: 'Punnet',
-  tagline: 'Des listes de courses à l’empreinte plus légère.',
+  tagline: 'Des courses à l’empreinte plus légère.',
   hero: { avocado: 'Avocat', carrots: 'Carottes' },
   email: {
     label: 'Votre e-mail',

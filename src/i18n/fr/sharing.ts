@@ -44,7 +44,7 @@ export const sharing: Translation<typeof english> = {
     subtitle: 'Saisissez le code de l’invitation, ou collez le message entier.',
     linkTitle: 'On vous invite',
     linkMessage: 'Préparez et faites vos courses ensemble. Chacun voit aussitôt les changements.',
-    placeholder: 'K7PM 4XQ2',
+    placeholder: '8 lettres et chiffres',
     paste: 'Coller l’invitation',
     invalid: 'Un code d’invitation compte 8 lettres et chiffres.',
     submit: 'Rejoindre la liste',
