@@ -119,7 +119,8 @@ var shapeWordsByUnit = map[quantity.Unit][]word{
 	quantity.Stick: splitWords("stick baton"),
 }
 
-// applyUnit reads "2 sheets lasagne" as lasagne sheets, and "1 chicken" as a whole one.
+// applyUnit reads "2 sheets lasagne" as lasagne sheets, "1 chicken" as a whole
+// one, and "1 cup chopped tomatoes" as fresh ones, not the canned product.
 func (m *matcher) applyUnit(found head) head {
 	var candidates [][]word
 	for _, shape := range shapeWordsByUnit[m.amount.Unit] {
@@ -129,6 +130,9 @@ func (m *matcher) applyUnit(found head) head {
 		candidates = append(candidates,
 			joinQualifier(found.getWords(), newWord("whole"), locale.English),
 			joinQualifier(found.getWords(), newWord("entier"), locale.French))
+	}
+	if first := found.getWords()[0]; m.amount.Unit == quantity.Cup && (first.text == "chopped" || first.text == "diced") {
+		candidates = append(candidates, found.getWords()[1:])
 	}
 	for _, words := range candidates {
 		if exact := m.findAlias(words, found.language); exact != nil {

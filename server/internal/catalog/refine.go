@@ -8,16 +8,8 @@ import (
 )
 
 // refineFood lets the words around a head select a more exact food, or refuse it.
-func (m *matcher) refineFood(found head, laterClauses [][]word) *Food {
-	others := found.listOtherWords()
-	for _, clause := range laterClauses {
-		// A clause of one word qualifies the food: "beans, black", "milk (oat)".
-		// In "rice, cooked" the cooking comes after the weighing.
-		if len(clause) == 1 && clause[0].state != stateCooked {
-			others = append(others, clause[0])
-		}
-	}
-	found, others = m.extendHead(found, others)
+func (m *matcher) refineFood(found head, qualifiers []word) *Food {
+	found, others := m.extendHead(found, append(found.listOtherWords(), qualifiers...))
 	if found.food.Group == GroupNonFood {
 		return found.food
 	}

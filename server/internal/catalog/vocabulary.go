@@ -62,9 +62,9 @@ var classesByWord = mergeWordClasses([]classWords{
 	{classPart, inflectNoun(`piece slice chunk cube strip wedge segment round ring floret spear tip heart stalk stem stick
 		sprig clove bulb head root pod kernel fillet filet yolk zest peel rind flesh pulp shaving curl sliver
 		thread strand frond top shell tail claw portion bit ball block bar sheet rasher link pack packet package bottle
-		carton tub punnet bunch selection variety mix blend combination twist end puree tranche morceau gousse brin branche botte tete feuille zeste coeur pave
+		carton tub punnet bunch crown square concentrate selection variety mix blend combination twist end puree tranche morceau gousse brin branche botte tete feuille zeste coeur pave
 		dos darne queue bloc boule rondelle lamelle copeau eclat cerneau quartier paquet sachet bouteille brique barquette
-		pot bouquet melange assortiment`) + " leaf leaves half halves whites loaf loaves bunches"},
+		pot bouquet melange assortiment`) + " leaf leaves half halves whites loaf loaves bunches crumbles"},
 	{classCut, inflectNoun(`steak chop cutlet rib roast joint loin tenderloin sirloin shoulder leg shank neck breast thigh
 		wing drumstick rack belly burger mince meatball nugget escalope medallion cuisse aile epaule cote cotelette roti
 		jarret aiguillette boulette brochette`) + " patty patties meat viande"},

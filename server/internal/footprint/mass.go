@@ -59,6 +59,10 @@ func getUnitGrams(food *catalog.Food, unit quantity.Unit) float64 {
 	if grams := food.UnitGrams[unit]; grams > 0 {
 		return grams
 	}
+	// A stalk of thyme ("branche") is a sprig.
+	if grams := food.UnitGrams[quantity.Sprig]; grams > 0 && unit == quantity.Stalk {
+		return grams
+	}
 	if grams := defaultGramsByUnit[unit]; grams > 0 {
 		return grams
 	}

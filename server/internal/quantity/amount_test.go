@@ -1,11 +1,9 @@
-package quantity_test
+package quantity
 
 import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-
-	. "punnet/server/internal/quantity"
 )
 
 func TestGetMillilitersDependsOnRegion(t *testing.T) {

@@ -99,6 +99,9 @@ func (p *parser) findSuffixUnit(nameIndex int) (unit Unit, unitIndex int) {
 	for end < len(p.tokens) && p.getText(end) != "," && p.getText(end) != "(" && p.getText(end) != "or" {
 		end++
 	}
+	for strings.HasSuffix(p.getText(end-1), "ed") || strings.HasSuffix(p.getText(end-1), "ly") {
+		end--
+	}
 	unit = unitsByWord[p.getText(end-1)]
 	food, canFollowName := foodsBySuffixUnit[unit]
 	if !canFollowName || end-1 <= nameIndex || unitAdjectives[p.getText(end-2)] || (food != "" && p.getText(end-2) != food) {

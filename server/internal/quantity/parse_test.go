@@ -1,4 +1,4 @@
-package quantity_test
+package quantity
 
 import (
 	"testing"
@@ -6,7 +6,6 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"punnet/server/internal/locale"
-	. "punnet/server/internal/quantity"
 )
 
 var (
@@ -151,6 +150,7 @@ func TestParseTakesFirstOfDualUnits(t *testing.T) {
 func TestParseAddsCompoundSizes(t *testing.T) {
 	assertParses(t, american, []parseCase{
 		{"1 lb 4 oz beef", "beef", 1.25, Pound},
+		{"1 cup (240 ml) plus 2 tbsp cream", "cream", 1.125, Cup},
 		{"1 cup plus 2 tbsp flour", "flour", 1.125, Cup},
 	})
 }
@@ -158,6 +158,7 @@ func TestParseAddsCompoundSizes(t *testing.T) {
 func TestParseReadsUnitAfterName(t *testing.T) {
 	assertParses(t, american, []parseCase{
 		{"2 garlic cloves, crushed", "garlic, crushed", 2, Clove},
+		{"3 garlic cloves finely grated", "garlic finely grated", 3, Clove},
 		{"3 celery sticks", "celery", 3, Stick},
 		{"2 cinnamon sticks", "cinnamon sticks", 2, NoUnit},
 	})

@@ -1,4 +1,4 @@
-package quantity_test
+package quantity
 
 import (
 	"flag"
@@ -10,8 +10,6 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
-
-	. "punnet/server/internal/quantity"
 )
 
 var (

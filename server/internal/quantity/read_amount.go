@@ -15,6 +15,7 @@ func (p *parser) readAmount(index int) (amount parsedAmount, next int) {
 	if size, end := p.readSize(start); end > start {
 		count, end := p.readMultiplier(end)
 		_, end = p.readEnclosedSize(end)
+		size, end = p.readRemainder(size, end)
 		return parsedAmount{Amount: Amount{Quantity: count * size.Quantity, Unit: size.Unit}}, end
 	}
 	if count, end := p.readMultiplier(start); end > start {

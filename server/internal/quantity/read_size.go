@@ -76,7 +76,7 @@ func (p *parser) readRemainder(size Size, index int) (sum Size, next int) {
 	remainder, end := p.readSingleSize(start)
 	isImplicitSum := (size.Unit == Pound && remainder.Unit == Ounce) || (size.Unit == Kilogram && remainder.Unit == Gram)
 	converted, isConvertible := Convert(remainder.Quantity, remainder.Unit, size.Unit, p.locale.Region)
-	if !isConvertible || (start == index && !isImplicitSum) {
+	if !isConvertible || (start == index && (!isImplicitSum || p.getText(index-1) == ")")) {
 		return size, index
 	}
 	size.Quantity += converted

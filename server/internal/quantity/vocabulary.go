@@ -83,7 +83,7 @@ var numbersByWord = map[string]float64{
 
 // multipliersByWord holds the words that multiply the number before them, as in "2 dozen".
 var multipliersByWord = map[string]float64{
-	"dozen": 12, "doz": 12, "douzaine": 12, "douzaines": 12, "dizaine": 10, "couple": 2,
+	"dozen": 12, "doz": 12, "douzaine": 12, "douzaines": 12, "dizaine": 10, "vingtaine": 20, "couple": 2,
 	"half": 0.5, "demi": 0.5, "demie": 0.5,
 }
 
@@ -98,7 +98,7 @@ var (
 		"mixture peu filet soupcon zeste")
 	// unitAdjectives stand between a number and its unit, as in "1 heaped tsp".
 	unitAdjectives = newWordSet("small sm medium med large lg big little extra very good generous scant heaped heaping " +
-		"level rounded packed firmly lightly loosely tightly full whole thin thick fat size sized long wide fresh " +
+		"level rounded packed firmly lightly loosely tightly full whole thin thick fat size sized long wide fresh thumb " +
 		"petit petite petits petites gros grosse grosses grand grande grands grandes bon bonne bonnes belle belles " +
 		"beau beaux fine fines")
 	// frenchUnitAdjectives follow a unit, as in "1 cuillère rase".
