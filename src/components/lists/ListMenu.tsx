@@ -55,7 +55,7 @@ export function ListMenu({ list, onClose, onRemoved, children }: ListMenuProps):
     >
       <RowGroup dividerInset={DIVIDER_INSET}>
         <ListRow
-          leading={<IconTile icon="pencil-outline" />}
+          leading={<IconTile icon="create-outline" />}
           title={t('lists.menu.rename')}
           onPress={() => setStep('rename')}
         />

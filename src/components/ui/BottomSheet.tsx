@@ -15,6 +15,7 @@ import { createThemedStyles, motion, radii, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
+import { SheetOpeningContext, useSnackbar } from './overlayContexts';
 import { Text } from './Text';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -46,6 +47,7 @@ function PresentedSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const [isOpening, setIsOpening] = useState(true);
   usePresentation(modalRef);
   useAndroidBackButton(onClose);
 
@@ -69,6 +71,7 @@ function PresentedSheet({
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
+      onChange={() => setIsOpening(false)}
       onDismiss={handleDismiss}
     >
       <View
@@ -78,18 +81,22 @@ function PresentedSheet({
         onAccessibilityEscape={onClose}
         style={styles.dialog}
       >
-        <SheetContent onClose={onClose} {...contentProps} />
+        <SheetOpeningContext value={isOpening}>
+          <SheetContent onClose={onClose} {...contentProps} />
+        </SheetOpeningContext>
       </View>
     </BottomSheetModal>
   );
 }
 
 function usePresentation(modalRef: RefObject<BottomSheetModal | null>): void {
+  const { dismissSnackbar } = useSnackbar();
   useEffect(() => {
+    dismissSnackbar();
     Keyboard.dismiss();
     modalRef.current?.present();
     return () => Keyboard.dismiss();
-  }, [modalRef]);
+  }, [dismissSnackbar, modalRef]);
 }
 
 function useAndroidBackButton(onPress: () => void): void {
@@ -123,11 +130,7 @@ function SheetContent({
   // height, keyboard included, and the footer overlaps that space.
   return (
     <>
-      <BottomSheetScrollView
-        stickyHeaderIndices={[0]}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: footerHeight }}
-      >
+      <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
         <View style={styles.header}>
           <Row gap={spacing.md}>
             {leading}
@@ -152,7 +155,7 @@ function SheetContent({
             </Row>
           </Row>
         </View>
-        <View style={styles.content}>{children}</View>
+        <View style={[styles.content, { marginBottom: footerHeight }]}>{children}</View>
       </BottomSheetScrollView>
       <View
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}

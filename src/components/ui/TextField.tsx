@@ -1,10 +1,19 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import {
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { createThemedStyles, fontFamilies, radii, sizes, spacing, useTheme } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Column } from './layout';
+import { SheetOpeningContext } from './overlayContexts';
 import { Text } from './Text';
 
 export interface TextFieldProps extends TextInputProps {
@@ -25,6 +34,8 @@ export function TextField({
   error,
   hint,
   trailing,
+  autoFocus = false,
+  ref,
   onFocus,
   onBlur,
   style,
@@ -33,6 +44,15 @@ export function TextField({
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+
+  // Focusing a field that is still off screen would scroll its sheet out of position.
+  const isSheetOpening = use(SheetOpeningContext);
+  useEffect(() => {
+    if (autoFocus && !isSheetOpening) inputRef.current?.focus();
+  }, [autoFocus, isSheetOpening]);
+
   return (
     <Column gap={6}>
       {!isLabelHidden && (
@@ -49,6 +69,7 @@ export function TextField({
       <View style={[styles.field, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         {icon && <Icon name={icon} color="textMuted" />}
         <TextInput
+          ref={inputRef}
           aria-label={label}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.buttonFill}

@@ -1,10 +1,11 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSnackbar } from '@/components/ui';
 import type { ItemView } from '@/domain/lists/views';
 import { useListWrites } from '@/hooks/lists/useListWrites';
 import { motion } from '@/theme';
+
+import { useUndoOffer } from './useUndoOffer';
 
 interface CheckOff {
   /** Items that were just checked, and have yet to move to the purchased section. */
@@ -16,7 +17,7 @@ interface CheckOff {
 export function useCheckOff(): CheckOff {
   const { t } = useTranslation();
   const writes = useListWrites();
-  const { showSnackbar } = useSnackbar();
+  const offerUndo = useUndoOffer();
   const [heldItemIds, setHeldItemIds] = useState<string[]>([]);
 
   // Each check-off restarts the delay, so rows do not move under a quick series of taps.
@@ -31,13 +32,11 @@ export function useCheckOff(): CheckOff {
       writes.setPurchased(item, isPurchased);
       if (!isPurchased) return;
       setHeldItemIds((itemIds) => [...itemIds, item.id]);
-      showSnackbar({
-        message: t('lists.row.checked', { name: item.name }),
-        actionLabel: t('common.actions.undo'),
-        onAction: () => writes.setPurchased(item, false),
-      });
+      offerUndo(t('lists.row.checked', { name: item.name }), () =>
+        writes.setPurchased(item, false),
+      );
     },
-    [showSnackbar, t, writes],
+    [offerUndo, t, writes],
   );
 
   return { heldItemIds, setPurchased };

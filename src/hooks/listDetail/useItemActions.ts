@@ -6,12 +6,12 @@ import type { ItemView, ListView } from '@/domain/lists/views';
 import { useListSync } from '@/hooks/lists/useListSync';
 import { useListWrites } from '@/hooks/lists/useListWrites';
 
+import { useUndoOffer } from './useUndoOffer';
 import { useValidationMessage } from './useValidationMessage';
 
 interface ItemActions {
   /** Returns the new items' ids. */
   addItems: (texts: string[]) => string[];
-  deleteItem: (item: ItemView) => void;
   buyAgain: (item: ItemView) => void;
   clearPurchased: () => void;
 }
@@ -22,11 +22,8 @@ export function useItemActions(list: ListView): ItemActions {
   const sync = useListSync();
   const writes = useListWrites();
   const { showSnackbar } = useSnackbar();
+  const offerUndo = useUndoOffer();
   const getValidationMessage = useValidationMessage();
-
-  function offerUndo(message: string, undo: () => void): void {
-    showSnackbar({ message, actionLabel: t('common.actions.undo'), onAction: undo });
-  }
 
   // Undo runs after later renders, so it reads the items from the store.
   function removeItems(itemIds: string[]): void {
@@ -45,12 +42,6 @@ export function useItemActions(list: ListView): ItemActions {
       }
       return itemIds;
     },
-    deleteItem: (item) => {
-      writes.deleteItem(item);
-      offerUndo(t('lists.item.deleted', { name: item.name }), () =>
-        writes.restoreItems(list.id, [item]),
-      );
-    },
     buyAgain: (item) => {
       if (list.items.length >= MAX_ITEM_COUNT) {
         showSnackbar({ message: getValidationMessage('listFull') ?? '' });
@@ -65,5 +56,17 @@ export function useItemActions(list: ListView): ItemActions {
         writes.restoreItems(list.id, items),
       );
     },
+  };
+}
+
+export function useDeleteItem(): (item: ItemView) => void {
+  const { t } = useTranslation();
+  const writes = useListWrites();
+  const offerUndo = useUndoOffer();
+  return (item) => {
+    writes.deleteItem(item);
+    offerUndo(t('lists.item.deleted', { name: item.name }), () =>
+      writes.restoreItems(item.listId, [item]),
+    );
   };
 }

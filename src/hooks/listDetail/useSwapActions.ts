@@ -13,6 +13,8 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/services/context';
 
+import { useUndoOffer } from './useUndoOffer';
+
 export interface SwapActions {
   /** A swap or its undo is running, including the analysis that follows it. */
   isPending: boolean;
@@ -30,6 +32,7 @@ export function useSwapActions(listId: string): SwapActions {
   const { formatCo2 } = useFormat();
   const { haptics } = useServices();
   const { showSnackbar } = useSnackbar();
+  const offerUndo = useUndoOffer();
   const getErrorMessage = useErrorMessage();
   const swap = useSwapItem(listId);
   const swapUndo = useUndoSwap(listId);
@@ -42,12 +45,8 @@ export function useSwapActions(listId: string): SwapActions {
     showSnackbar({ message: getErrorMessage(error) });
   }
 
-  function offerUndo(message: string, undo: () => Promise<unknown>): void {
-    showSnackbar({
-      message,
-      actionLabel: t('common.actions.undo'),
-      onAction: () => void undo().catch(showError),
-    });
+  function offerUndoRequest(message: string, undo: () => Promise<unknown>): void {
+    offerUndo(message, () => void undo().catch(showError));
   }
 
   return {
@@ -58,7 +57,7 @@ export function useSwapActions(listId: string): SwapActions {
         haptics.playSuccess();
         onSuccess();
         const saving = formatCo2(co2BeforeKg - co2AfterKg);
-        offerUndo(t('lists.swap.done', { name: option.name, saving }), () =>
+        offerUndoRequest(t('lists.swap.done', { name: option.name, saving }), () =>
           swapUndo.mutateAsync(id),
         );
       }, showError);
@@ -70,7 +69,7 @@ export function useSwapActions(listId: string): SwapActions {
         const saving = formatCo2(
           swaps.reduce((sum, { co2BeforeKg, co2AfterKg }) => sum + co2BeforeKg - co2AfterKg, 0),
         );
-        offerUndo(t('lists.plan.done', { count: swaps.length, saving }), () =>
+        offerUndoRequest(t('lists.plan.done', { count: swaps.length, saving }), () =>
           planUndo.mutateAsync(id),
         );
       }, showError);
@@ -81,7 +80,7 @@ export function useSwapActions(listId: string): SwapActions {
       hide
         .mutateAsync(foodPair)
         .then(
-          () => offerUndo(t('lists.swap.hidden'), () => hideUndo.mutateAsync(foodPair)),
+          () => offerUndoRequest(t('lists.swap.hidden'), () => hideUndo.mutateAsync(foodPair)),
           showError,
         );
     },

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Column, FoodTile, IconButton, Row, Text } from '@/components/ui';
+import { formatName } from '@/domain/formatName';
 import type { ListView } from '@/domain/lists/views';
 import { useAmountLabel } from '@/hooks/listDetail/useItemLabels';
 import { useListWrites } from '@/hooks/lists/useListWrites';
@@ -32,7 +33,7 @@ export function DuplicatePrompt({ list, itemIds }: DuplicatePromptProps): ReactN
           {t('lists.duplicate.title')}
         </Text>
         <Text variant="small" color="textMuted" numberOfLines={1}>
-          {[earlierItem.name, getAmountLabel(earlierItem)].filter(Boolean).join(' · ')}
+          {[formatName(earlierItem.name), getAmountLabel(earlierItem)].filter(Boolean).join(' · ')}
         </Text>
       </Column>
       <Button

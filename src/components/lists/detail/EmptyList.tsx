@@ -10,7 +10,6 @@ const STARTERS = [
   { key: 'egg', illustration: 'egg' },
   { key: 'milk', illustration: 'glass-of-milk' },
   { key: 'tomato', illustration: 'tomato' },
-  { key: 'pasta', illustration: 'spaghetti' },
 ] as const;
 
 export function EmptyList({ onAdd }: { onAdd: (texts: string[]) => void }): ReactNode {

@@ -11,10 +11,13 @@ import {
   GradeBadge,
   Row,
   Skeleton,
+  SwipeToDelete,
   Tag,
   Text,
 } from '@/components/ui';
+import { formatName } from '@/domain/formatName';
 import type { ItemView } from '@/domain/lists/views';
+import { useDeleteItem } from '@/hooks/listDetail/useItemActions';
 import { useAmountLabel } from '@/hooks/listDetail/useItemLabels';
 import { useFormat } from '@/hooks/useFormat';
 import { sizes, spacing } from '@/theme';
@@ -36,33 +39,36 @@ export const ItemRow = memo(function ItemRow({
   ...detailProps
 }: ItemRowProps): ReactNode {
   const { item } = detailProps;
+  const deleteItem = useDeleteItem();
   return (
-    <Row gap={0} testID="item-row">
-      <Checkbox
-        isChecked={item.purchased}
-        accessibilityLabel={item.name}
-        onChange={(isChecked) => onCheck(item, isChecked)}
-      />
-      <Pressable
-        role="button"
-        onPress={() => onOpen(item.id)}
-        style={({ pressed }) => [styles.body, pressed && styles.pressed]}
-      >
-        <FoodTile illustration={item.illustration} transitionKey={item.id} />
-        <Column isFlexible>
-          <Text
-            weight="semibold"
-            color={item.purchased ? 'textMuted' : 'textPrimary'}
-            numberOfLines={2}
-            style={item.purchased && styles.purchasedName}
-          >
-            {item.name}
-          </Text>
-          <Details {...detailProps} />
-        </Column>
-        <Footprint item={item} />
-      </Pressable>
-    </Row>
+    <SwipeToDelete onDelete={() => deleteItem(item)}>
+      <Row gap={0} testID="item-row">
+        <Checkbox
+          isChecked={item.purchased}
+          accessibilityLabel={item.name}
+          onChange={(isChecked) => onCheck(item, isChecked)}
+        />
+        <Pressable
+          role="button"
+          onPress={() => onOpen(item.id)}
+          style={({ pressed }) => [styles.body, pressed && styles.pressed]}
+        >
+          <FoodTile illustration={item.illustration} transitionKey={item.id} />
+          <Column isFlexible>
+            <Text
+              weight="semibold"
+              color={item.purchased ? 'textMuted' : 'textPrimary'}
+              numberOfLines={2}
+              style={item.purchased && styles.purchasedName}
+            >
+              {formatName(item.name)}
+            </Text>
+            <Details {...detailProps} />
+          </Column>
+          <Footprint item={item} />
+        </Pressable>
+      </Row>
+    </SwipeToDelete>
   );
 });
 
@@ -85,17 +91,19 @@ function Details({
 
   const facts = [getAmountLabel(item), buyerLabel].filter(Boolean).join(' · ');
   const hint = getHint();
-  if (!facts && !hint) return null;
   return (
-    <Text variant="small" color="textMuted">
-      {facts}
-      {facts && hint ? ' · ' : null}
+    <Row isWrapping gap={0}>
+      {facts ? (
+        <Text variant="small" color="textMuted">
+          {hint && !isDuplicate ? `${facts} · ` : `${facts} `}
+        </Text>
+      ) : null}
       {hint ? (
         <Text variant="small" weight="semibold" color={isDuplicate ? 'onWarning' : 'buttonFill'}>
           {hint}
         </Text>
       ) : null}
-    </Text>
+    </Row>
   );
 }
 

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Banner, Button, Column, OfflineBanner, Row } from '@/components/ui';
 import type { ListView } from '@/domain/lists/views';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useShareAsText } from '@/hooks/listDetail/useShareAsText';
 import { spacing } from '@/theme';
 
 import { AnalyseCard } from './AnalyseCard';
@@ -31,8 +32,10 @@ export function ListSummary({
 }: ListSummaryProps): ReactNode {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const shareAsText = useShareAsText(list);
   const { report } = list;
   const hasItems = list.items.length > 0;
+  const hasItemsToBuy = list.items.some((item) => !item.purchased);
   const hasCurrentReport = report !== null && (list.analysedAt !== null || isSwapping);
   const hasInstacart =
     hasItems && INSTACART_REGIONS.includes(user.region) && user.features.includes('instacart');
@@ -68,9 +71,19 @@ export function ListSummary({
               style={styles.button}
             />
           )}
+          {!hasInstacart && hasItemsToBuy && (
+            <Button
+              size="medium"
+              variant="secondary"
+              icon="chatbubble-outline"
+              label={t('lists.menu.sendText')}
+              onPress={shareAsText}
+              style={styles.button}
+            />
+          )}
         </Row>
       )}
-      {hasItems && list.items.every((item) => item.purchased) && (
+      {hasItems && !hasItemsToBuy && (
         <Banner
           tone="info"
           icon="checkmark-circle-outline"

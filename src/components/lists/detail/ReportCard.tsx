@@ -16,6 +16,7 @@ import {
   Row,
   Text,
 } from '@/components/ui';
+import { formatName } from '@/domain/formatName';
 import { useFormat } from '@/hooks/useFormat';
 import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 
@@ -111,7 +112,7 @@ function ImpactItem({ item, share }: { item: ReportItem; share: number }): React
         numberOfLines={1}
         style={styles.itemName}
       >
-        {item.name}
+        {formatName(item.name)}
       </Text>
       <Column isFlexible>
         <ProgressBar share={share} height={6} color="highlight" trackColor="heroOverlay" />

@@ -16,8 +16,9 @@ import {
   SectionHeader,
   Text,
 } from '@/components/ui';
+import { formatName } from '@/domain/formatName';
 import type { ItemView, ListView } from '@/domain/lists/views';
-import { useItemActions } from '@/hooks/listDetail/useItemActions';
+import { useDeleteItem, useItemActions } from '@/hooks/listDetail/useItemActions';
 import { useAmountLabel, useAuthorLabel } from '@/hooks/listDetail/useItemLabels';
 import type { SwapActions } from '@/hooks/listDetail/useSwapActions';
 import { useListWrites } from '@/hooks/lists/useListWrites';
@@ -59,13 +60,13 @@ export function ItemSheet(props: ItemSheetProps): ReactNode {
     );
   return (
     <BottomSheet
-      title={item.name}
+      title={formatName(item.name)}
       subtitle={[getAmountLabel(item), getAuthorLabel(item)].filter(Boolean).join(' · ')}
       leading={<FoodTile illustration={item.illustration} size={56} transitionKey={item.id} />}
       headerAction={
         <IconButton
           variant="tonal"
-          icon="pencil-outline"
+          icon="create-outline"
           accessibilityLabel={t('lists.item.edit')}
           onPress={() => setStep('edit')}
         />
@@ -144,7 +145,8 @@ function Notices({ list, item, swapActions, onClose }: ItemSheetProps): ReactNod
 
 function ItemButtons({ list, item, onClose }: ItemSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { buyAgain, deleteItem } = useItemActions(list);
+  const { buyAgain } = useItemActions(list);
+  const deleteItem = useDeleteItem();
 
   function closeAndRun(action: (item: ItemView) => void): void {
     onClose();

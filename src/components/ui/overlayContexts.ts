@@ -1,0 +1,20 @@
+import { createContext, use } from 'react';
+
+import type { SnackbarContent } from './Snackbar';
+
+interface SnackbarControls {
+  /** Replaces the snackbar that is showing, if any. */
+  showSnackbar: (content: SnackbarContent) => void;
+  dismissSnackbar: () => void;
+}
+
+export const SnackbarContext = createContext<SnackbarControls | null>(null);
+
+export function useSnackbar(): SnackbarControls {
+  const controls = use(SnackbarContext);
+  if (!controls) throw new Error('useSnackbar was called outside OverlayProvider');
+  return controls;
+}
+
+/** True inside a sheet that is still sliding in. */
+export const SheetOpeningContext = createContext(false);
