@@ -525,3 +525,29 @@
     en: It does not mean that the footprint is low.
     fr: Il ne signifie pas que l’empreinte est faible.
   url: https://www.carbontrust.com/what-we-do/assurance-and-certification/product-carbon-footprint-label
+
+- id: rspca-assured
+  name: {en: RSPCA Assured, fr: RSPCA Assured}
+  tagline: {en: Higher welfare, fr: Bien-être animal}
+  icon: animal
+  regions: [GB]
+  verifies:
+    en: Farms, hauliers and processors assessed against the RSPCA’s welfare standards, with traceability.
+    fr: Des fermes, des transporteurs et des abattoirs évalués selon les normes de bien-être de la RSPCA, avec traçabilité.
+  doesNotVerify:
+    en: It is not an environmental label and does not always mean free range.
+    fr: Ce n’est pas un label environnemental, et il ne signifie pas toujours plein air.
+  url: https://www.rspcaassured.org.uk/about-us/traceability/
+
+- id: leaf-marque
+  name: {en: LEAF Marque, fr: LEAF Marque}
+  tagline: {en: Whole-farm care, fr: Ferme inspectée}
+  icon: leaf
+  regions: [GB]
+  verifies:
+    en: Independent inspection of the whole farm on soil, crop protection, water, energy and nature.
+    fr: 'Une inspection indépendante de toute la ferme : sols, protection des cultures, eau, énergie et nature.'
+  doesNotVerify:
+    en: It does not mean organic and permits synthetic pesticides.
+    fr: Il ne signifie pas bio et autorise les pesticides de synthèse.
+  url: https://ahdb.org.uk/assurance-schemes

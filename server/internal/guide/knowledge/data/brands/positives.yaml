@@ -46,6 +46,19 @@
       title: 'Going Bananas: Equifruit'
       url: https://www.farmboy.ca/blog/going-bananas-equifruit/
 
+- brand: Monoprix
+  categories: [bananas]
+  regions: [FR]
+  finding:
+    en: Forum de l'Engagement reported that in 2018 all the bananas sold at Monoprix were organic and fair trade.
+    fr: Le Forum de l’Engagement a rapporté qu’en 2018, toutes les bananes vendues chez Monoprix étaient bio et équitables.
+  year: 2018
+  sources:
+    - publisher: Forum de l'Engagement
+      title: Fair trade at Monoprix
+      isTitleDescriptive: true
+      url: https://forum-engagement.org/?p=1000010092
+
 - brand: Sainsbury's
   categories: [bananas]
   regions: [GB]
@@ -160,6 +173,19 @@
       title: Fat Tire Just Became the First Nationally Available Carbon-Neutral Beer in the US
       url: https://www.thrillist.com/fat-tire-carbon-neutral-new-belgium-beer
 
+- brand: Meteor
+  categories: [beer]
+  regions: [FR]
+  finding:
+    en: L'Usine Nouvelle reported in 2022 that returnable bottles made up 60% of the Alsace brewery Meteor's bottled volume.
+    fr: L’Usine Nouvelle a rapporté en 2022 que la consigne représentait 60 % des volumes en bouteille de la brasserie alsacienne Meteor.
+  year: 2022
+  sources:
+    - publisher: L'Usine Nouvelle
+      title: La brasserie Meteor poursuit ses efforts en faveur de la consigne pour réemploi
+      isTitleDescriptive: true
+      url: https://www.usinenouvelle.com/article/drinks-stories-la-brasserie-meteor-poursuit-ses-efforts-en-faveur-de-la-consigne-pour-reemploi.N1773572
+
 - brand: North Coast Brewing
   categories: [beer]
   regions: [US]
@@ -237,6 +263,30 @@
       isTitleDescriptive: true
       url: https://bcorporation.net/directory/just-goods-inc
 
+- brand: Wildfarmed
+  categories: [bread]
+  regions: [GB]
+  finding:
+    en: BusinessGreen reported in 2022 that Marks & Spencer had begun stocking Wildfarmed bread, made with wheat that the retailer said was grown in mixed fields to restore soil and biodiversity.
+    fr: BusinessGreen a rapporté en 2022 que Marks & Spencer avait commencé à vendre le pain Wildfarmed, fait d’un blé cultivé, selon l’enseigne, en cultures associées pour restaurer les sols et la biodiversité.
+  year: 2022
+  sources:
+    - publisher: BusinessGreen
+      title: M&S stocks Wildfarmed bread made with regenerative flour
+      isTitleDescriptive: true
+      url: https://www.businessgreen.com/news/4057853/teams-wildfarmed-stock-bread-regenerative-flour
+
+- brand: Findus
+  categories: [breaded fish]
+  regions: [FR]
+  finding:
+    en: Replying to a consumer group's criticism of breaded fish, Findus said that all of its breaded fish was MSC certified and made without palm oil.
+    fr: En réponse aux critiques d’une association de consommateurs sur le poisson pané, Findus a déclaré que tous ses poissons panés étaient certifiés MSC et sans huile de palme.
+  sources:
+    - publisher: Produits de la mer
+      title: 'Poisson pané : Findus riposte'
+      url: https://guide.pdm-seafoodmag.com/index.php/lactualite/detail/items/poisson-pane-findus-riposte.html
+
 - brand: Nature's Path
   categories: [cereal, oats]
   regions: [US, CA]
@@ -298,6 +348,30 @@
       title: En Mayenne et en Sarthe, les poulets Loué affichent l'étiquette Planet-score
       isTitleDescriptive: true
       url: https://www.francebleu.fr/infos/agriculture-peche/en-mayenne-et-en-sarthe-les-poulets-loue-sont-les-premiers-produits-a-affiche-l-etiquette-planet-1657444556
+
+- brand: Marks & Spencer
+  categories: [chicken]
+  regions: [GB]
+  finding:
+    en: The Grocer reported that Marks & Spencer switched its fresh chicken to a slower-growing, higher-welfare breed in 2022.
+    fr: The Grocer a rapporté que Marks & Spencer avait adopté en 2022, pour son poulet frais, une souche à croissance plus lente, meilleure pour le bien-être animal.
+  sources:
+    - publisher: The Grocer
+      title: M&S cuts chicken stocking densities
+      isTitleDescriptive: true
+      url: https://thegrocer.co.uk/news/mands-cuts-chicken-stocking-densities-in-latest-animal-welfare-commitment/693006.article
+
+- brand: Waitrose
+  categories: [chicken]
+  regions: [GB]
+  finding:
+    en: Waitrose announced that all its own-brand chicken would meet the Better Chicken Commitment's welfare standards by the end of August 2025.
+    fr: Waitrose a annoncé que tout le poulet de sa marque respecterait les normes de bien-être du Better Chicken Commitment d’ici fin août 2025.
+  year: 2025
+  sources:
+    - publisher: Quality Food Awards
+      title: Waitrose sets new benchmark in animal welfare with full BCC compliance and transparency
+      url: http://ukdrink.qualityfoodawards.com/QFA2025/en/node/newsarticle-waitrose-sets-new-benchmark-in-animal-welfare-with-full-bcc-compliance-and-transparency?type=NewsArticle
 
 - brand: Wegmans
   categories: [chicken]
@@ -407,6 +481,19 @@
     - publisher: Be Slavery Free (Chocolate Scorecard)
       title: Media Release for 6th Edition of The Chocolate Scorecard
       url: https://chocolatescorecard.com/media
+
+- brand: Monoprix
+  categories: [chocolate]
+  regions: [FR]
+  finding:
+    en: Forum de l'Engagement reported that in 2019 all of Monoprix's own-brand chocolate bars carried the Max Havelaar fair trade label.
+    fr: Le Forum de l’Engagement a rapporté qu’en 2019, toutes les tablettes de chocolat de la marque Monoprix étaient labellisées Max Havelaar.
+  year: 2019
+  sources:
+    - publisher: Forum de l'Engagement
+      title: Fair trade at Monoprix
+      isTitleDescriptive: true
+      url: https://forum-engagement.org/?p=1000010092
 
 - brand: Nestlé
   categories: [chocolate]
@@ -568,6 +655,17 @@
       title: 'B Corp directory profile: Larry''s Coffee'
       isTitleDescriptive: true
       url: https://bcorporation.net/directory/larrys-coffee
+
+- brand: Malongo
+  categories: [coffee]
+  regions: [FR]
+  finding:
+    en: Max Havelaar France says that Malongo has imported Fairtrade coffee since 1992 and launched the first labelled fair trade coffee in French supermarkets in 1997.
+    fr: Max Havelaar France indique que Malongo importe du café Fairtrade depuis 1992 et a lancé en 1997 le premier café équitable labellisé vendu en grande surface en France.
+  sources:
+    - publisher: Max Havelaar France
+      title: 'Malongo : « les petits producteurs font les grands cafés ! »'
+      url: https://www.fairtrade.net/maxhavelaarfrance-fr/engagement-entreprises/avantages-de-la-certification/temoignages-entreprises/malongo-les-petits-producteurs-font-les-grands-cafes.html
 
 - brand: Peace Coffee
   categories: [coffee]
@@ -749,6 +847,19 @@
       title: 'B Corp directory profile: Jeni''s Splendid Ice Creams'
       isTitleDescriptive: true
       url: https://bcorporation.net/directory/jenis-splendid-ice-creams
+
+- brand: C'est qui le Patron ?!
+  categories: [milk]
+  regions: [FR]
+  finding:
+    en: Europe 1 reported in 2024 that the brand pays dairy farmers a fairer price in return for meeting rules set by consumers, which include grazing and GMO-free feed.
+    fr: Europe 1 a rapporté en 2024 que la marque paie le lait à un prix plus juste aux éleveurs, en échange d’un cahier des charges fixé par les consommateurs, qui prévoit pâturage et alimentation sans OGM.
+  year: 2024
+  sources:
+    - publisher: Europe 1
+      title: How C'est qui le Patron ?! pays dairy farmers
+      isTitleDescriptive: true
+      url: https://www.europe1.fr/societe/sans-je-ne-serai-plus-producteur-linitiative-cest-qui-le-patron-redonne-le-sourire-aux-agriculteurs-4228913
 
 - brand: Maple Hill
   categories: [milk, yogurt, cheese]
@@ -959,6 +1070,17 @@
       isTitleDescriptive: true
       url: https://bcorporation.net/directory/ripple-foods-pbc
 
+- brand: Co-op (UK)
+  categories: [pork]
+  regions: [GB]
+  finding:
+    en: A supermarket survey by Farms Not Factories found that all of Co-op's own-brand fresh pork was RSPCA Assured and outdoor bred.
+    fr: Selon une enquête de Farms Not Factories en supermarché, tout le porc frais de la marque Co-op était labellisé RSPCA Assured et né en plein air.
+  sources:
+    - publisher: Farms Not Factories
+      title: Ultimate Guide to Buying Pork at the Supermarket
+      url: https://farmsnotfactories.org/articles/ultimate-guide-to-buying-pork-at-the-supermarket
+
 - brand: duBreton
   categories: [pork]
   regions: [CA, US]
@@ -982,6 +1104,42 @@
     - publisher: World Business Council for Sustainable Development
       title: A carbon neutral company NOW
       url: https://wbcsd.org/news/carbon-neutral-company
+
+- brand: Marks & Spencer
+  categories: [pork]
+  regions: [GB]
+  finding:
+    en: A supermarket survey by Farms Not Factories found that all of Marks & Spencer's own-brand fresh pork was at least RSPCA Assured and outdoor bred.
+    fr: Selon une enquête de Farms Not Factories en supermarché, tout le porc frais de la marque Marks & Spencer était au moins labellisé RSPCA Assured et né en plein air.
+  sources:
+    - publisher: Farms Not Factories
+      title: Ultimate Guide to Buying Pork at the Supermarket
+      url: https://farmsnotfactories.org/articles/ultimate-guide-to-buying-pork-at-the-supermarket
+
+- brand: Hodmedod's
+  categories: [pulses]
+  regions: [GB]
+  finding:
+    en: The East Anglian Daily Times reported that Hodmedod's works with farmers to sell British-grown pulses and grains, often organic.
+    fr: L’East Anglian Daily Times a rapporté que Hodmedod’s travaille avec des agriculteurs pour vendre des légumes secs et des céréales cultivés au Royaume-Uni, souvent bio.
+  sources:
+    - publisher: East Anglian Daily Times
+      title: The British-grown beans, pulses and flours that Hodmedod's sells
+      isTitleDescriptive: true
+      url: https://www.eadt.co.uk/news/23237855.british-grown-beans-pulses-flours-hodmedods-sell/
+
+- brand: Autour du Riz
+  categories: [rice]
+  regions: [FR]
+  finding:
+    en: Ingrébio reported in 2022 that Autour du Riz buys organic rice from small farms on fair trade terms and had trialled a growing method that uses less water in Pakistan.
+    fr: Ingrébio a rapporté en 2022 qu’Autour du Riz achète du riz bio à de petites fermes en commerce équitable et avait expérimenté au Pakistan une culture plus sobre en eau.
+  year: 2022
+  sources:
+    - publisher: Ingrébio
+      title: Autour du Riz's organic rice from Asia
+      isTitleDescriptive: true
+      url: https://ingrebio.fr/2022/12/08/autour-du-riz-grands-riz-terroirs-asie-notes-aaa-planet-score/
 
 - brand: Lotus Foods
   categories: [rice]
@@ -1020,6 +1178,18 @@
     - publisher: Rice News Today
       title: UK’s biggest rice brand Tilda certifies as a B Corp
       url: https://ricenewstoday.com/uks-biggest-rice-brand-tilda-certifies-as-a-b-corp/
+
+- brand: Tesco
+  categories: [seafood]
+  regions: [GB]
+  finding:
+    en: The Marine Stewardship Council named Tesco its UK Supermarket of the Year after the certified share of its wild seafood range rose from 48% to 69%.
+    fr: Le Marine Stewardship Council a nommé Tesco supermarché britannique de l’année, la part certifiée de sa gamme de produits de la mer sauvages étant passée de 48 % à 69 %.
+  year: 2019
+  sources:
+    - publisher: Marine Stewardship Council
+      title: Tesco wins top sustainability gong as British shoppers spend more than £1 billion on sustainable seafood
+      url: https://www.msc.org/uk/media-centre/press-releases/press-release/tesco-wins-top-sustainability-gong-as-british-shoppers-spend-more-than-1-billion-on-sustainable-seafood
 
 - brand: Davines
   categories: [shampoo]
@@ -1159,6 +1329,18 @@
       title: Tea
       url: https://www.ethicalconsumer.org/food-drink/shopping-guide/tea
 
+- brand: Les Jardins de Gaïa
+  categories: [tea]
+  regions: [FR]
+  finding:
+    en: Fair for Life lists Les Jardins de Gaïa as a certified fair trade operator for green, black and white tea.
+    fr: Fair for Life cite Les Jardins de Gaïa parmi ses opérateurs certifiés équitables, pour le thé vert, noir et blanc.
+  sources:
+    - publisher: Fair for Life
+      title: 'Certified operator: Les Jardins de Gaïa'
+      isTitleDescriptive: true
+      url: https://fairforlife.org/pmws/indexDOM.php?client_id=fairforlife&company_id=1344&lang_iso639=en&page_id=certified
+
 - brand: Numi
   categories: [tea]
   regions: [US, CA]
@@ -1293,6 +1475,29 @@
       title: Toilet and tissue paper guide
       isTitleDescriptive: true
       url: https://ethical.org.au/categories/92
+
+- brand: Papeco
+  categories: [toilet paper, paper towels]
+  regions: [FR]
+  finding:
+    en: The retailer Satoriz describes its supplier Papeco as an employee-owned Normandy maker of recycled toilet paper and paper towels.
+    fr: Le distributeur Satoriz présente son fournisseur Papeco comme un fabricant normand de papier toilette et d’essuie-tout recyclés, détenu par ses salariés.
+  sources:
+    - publisher: Satoriz
+      title: Envie de changer le monde ? Commencez par votre papier toilette !
+      url: https://satoriz.fr/infos-produits/envie-de-changer-le-monde-commencez-par-votre-papier-toilette/
+
+- brand: Popee
+  categories: [toilet paper]
+  regions: [FR]
+  finding:
+    en: In an interview with L'Info Durable, Popee's founder said that its toilet paper is made in France from recycled office paper, unbleached and unscented.
+    fr: Dans un entretien à L’Info Durable, la fondatrice de Popee a déclaré que son papier toilette est fabriqué en France à partir de papier de bureau recyclé, non blanchi et sans parfum.
+  sources:
+    - publisher: L'Info Durable
+      title: Interview with the founder of Popee
+      isTitleDescriptive: true
+      url: https://www.linfodurable.fr/entreprises/papier-toilette-ecologique-une-tonne-de-papier-recycle-ce-sont-17-arbres-sauves-22184
 
 - brand: Seventh Generation
   categories: [toilet paper]
@@ -1523,6 +1728,18 @@
       title: 'B Corp directory profile: Château Maris'
       isTitleDescriptive: true
       url: https://bcorporation.net/directory/château-maris
+
+- brand: Co-op (UK)
+  categories: [wine]
+  regions: [GB]
+  finding:
+    en: Grocery Gazette reported in 2022 that Co-op had moved all its South African wine, branded and own-label, to Fairtrade.
+    fr: Grocery Gazette a rapporté en 2022 que Co-op avait passé en Fairtrade tous ses vins sud-africains, de sa marque comme des autres.
+  year: 2022
+  sources:
+    - publisher: Grocery Gazette
+      title: Co-op moves all South African wine to Fairtrade
+      url: https://www.grocerygazette.co.uk/2022/02/21/co-op-moves-all-south-african-wine-to-fairtrade/
 
 - brand: Summerhill Pyramid Winery
   categories: [wine]
