@@ -637,7 +637,7 @@
       url: https://www.circularonline.co.uk/news/innocent-drinks-tv-advert-banned-in-uk-over-greenwashing/
 
 - brand: Arla
-  categories: [milk, cheese, butter, yogurt]
+  categories: [milk, cheese, fresh cheese, butter, yogurt]
   regions: [GB, DE, DK, SE, NL]
   finding:
     en: A Swedish court in 2023 barred Arla from marketing dairy products as having a net-zero climate footprint, finding the claim misleading.
@@ -649,7 +649,7 @@
       url: https://www.business-humanrights.org/en/latest-news/sweden-court-rules-arla-foods-sustainability-advertising-claims-were-misleading/
 
 - brand: Arla
-  categories: [milk, cheese, butter, yogurt]
+  categories: [milk, cheese, fresh cheese, butter, yogurt]
   regions: [GB, DE, DK, SE, NL]
   finding:
     en: Greenpeace Denmark filed a complaint in 2025 alleging that Arla overstated its emission cuts by changing its calculation method; this is an allegation, not a ruling.
@@ -662,7 +662,7 @@
       url: https://www.greenpeace.org/international/press-release/75130/greenpeace-accuses-global-dairy-giants-of-greenwashing-and-climate-deception
 
 - brand: Lactalis
-  categories: [milk, cheese, yogurt, butter]
+  categories: [milk, cheese, fresh cheese, yogurt, butter]
   regions: [GLOBAL]
   finding:
     en: Disclose reported in 2020 that 38 of 60 Lactalis plants it examined in France had breached environmental law, mainly through river discharges; Lactalis acknowledged occasional lapses and said it was modernising.

@@ -287,6 +287,19 @@
       title: 'Poisson pané : Findus riposte'
       url: https://guide.pdm-seafoodmag.com/index.php/lactualite/detail/items/poisson-pane-findus-riposte.html
 
+- brand: Jordans
+  categories: [cereal, oats]
+  regions: [GB]
+  finding:
+    en: The Wildlife Trusts, a partner in the scheme, reported that Jordans' oat growers managed 28% of their land for wildlife between 2020 and 2021.
+    fr: Les Wildlife Trusts, partenaires du programme, ont rapporté que les producteurs d’avoine de Jordans avaient géré 28 % de leurs terres pour la faune sauvage entre 2020 et 2021.
+  year: 2021
+  sources:
+    - publisher: The Wildlife Trusts
+      title: Nature-friendly farming group helps wildlife across 28% of their land
+      isTitleDescriptive: true
+      url: https://www.wildlifetrusts.org/news/nature-friendly-farming-group-helps-wildlife
+
 - brand: Nature's Path
   categories: [cereal, oats]
   regions: [US, CA]
@@ -789,6 +802,17 @@
       isTitleDescriptive: true
       url: https://www.larbrevert.ca/en/node/148
 
+- brand: Marks & Spencer
+  categories: [eggs]
+  regions: [GB]
+  finding:
+    en: Marks & Spencer says that all the eggs it sells or uses as an ingredient are free range.
+    fr: Marks & Spencer affirme que tous les œufs qu’il vend ou utilise comme ingrédient sont de plein air.
+  sources:
+    - publisher: Marks & Spencer (company statement)
+      title: '100% Free Range Eggs'
+      url: https://corporate.marksandspencer.com/sustainability/food-and-household/product-standards/raw-materials-commodities-and-ingredients/eggs
+
 - brand: OrgaNick
   categories: [eggs]
   regions: [US]
@@ -822,6 +846,18 @@
       title: Vital Farms
       url: https://responsiblydifferent.com/podcast/vitalfarms/
 
+- brand: Waitrose
+  categories: [eggs]
+  regions: [GB]
+  finding:
+    en: Waitrose says that it has sold only free-range eggs since 2008, including those used as ingredients.
+    fr: Waitrose affirme ne vendre que des œufs de plein air depuis 2008, y compris ceux utilisés comme ingrédients.
+  sources:
+    - publisher: Waitrose (company statement)
+      title: Waitrose's standards for laying hens
+      isTitleDescriptive: true
+      url: https://www.waitrose.com/ecom/content/sustainability/animal-welfare/hens
+
 - brand: GoodPop
   categories: [ice cream]
   regions: [US]
@@ -847,6 +883,19 @@
       title: 'B Corp directory profile: Jeni''s Splendid Ice Creams'
       isTitleDescriptive: true
       url: https://bcorporation.net/directory/jenis-splendid-ice-creams
+
+- brand: Quorn
+  categories: [meat alternatives]
+  regions: [GB]
+  finding:
+    en: Energy Live News reported in 2020 that Quorn was publishing carbon footprints, certified by the Carbon Trust, for its 30 best-selling products.
+    fr: Energy Live News a rapporté en 2020 que Quorn publiait l’empreinte carbone, certifiée par le Carbon Trust, de ses 30 produits les plus vendus.
+  year: 2020
+  sources:
+    - publisher: Energy Live News
+      title: Quorn introduces carbon labelling
+      isTitleDescriptive: true
+      url: https://www.energylivenews.com/2020/01/10/quorn-leads-climate-diet-charge-with-carbon-labelling/
 
 - brand: C'est qui le Patron ?!
   categories: [milk]
@@ -971,6 +1020,18 @@
       title: Ecotip – Choose song-bird safe olive oil
       url: https://cavershambridge.org/archives/2379
 
+- brand: Alpina Savoie
+  categories: [pasta]
+  regions: [FR]
+  finding:
+    en: Réussir reported that a range launched by Alpina Savoie in 2018 uses French durum wheat bought on three-year contracts and tested for pesticide residues.
+    fr: Réussir a rapporté qu’une gamme lancée par Alpina Savoie en 2018 utilise du blé dur français acheté par contrats de trois ans et analysé pour les résidus de pesticides.
+  year: 2018
+  sources:
+    - publisher: Réussir
+      title: '“Épinette”, une pâte d’Alpina Savoie garantie sans résidu de pesticides'
+      url: https://reussir.fr/ladepeche/epinette-une-pate-dalpina-savoie-garantie-sans-residu-de-pesticides
+
 - brand: Chickapea
   categories: [pasta]
   regions: [CA, US]
@@ -1069,6 +1130,19 @@
       title: 'B Corp directory profile: Ripple Foods, PBC'
       isTitleDescriptive: true
       url: https://bcorporation.net/directory/ripple-foods-pbc
+
+- brand: Brocéliande
+  categories: [pork]
+  regions: [FR]
+  finding:
+    en: Brocéliande announced in 2018 that its Bien Élevé range would come from pigs fed without GMOs and raised without antibiotics from birth, and said that the males are not castrated.
+    fr: Brocéliande a annoncé en 2018 que sa gamme Bien Élevé serait issue de porcs nourris sans OGM et élevés sans antibiotique dès la naissance, en précisant que les mâles ne sont pas castrés.
+  year: 2018
+  sources:
+    - publisher: La France Agricole
+      title: Porcs sans antibiotique de la naissance à l'abattage
+      isTitleDescriptive: true
+      url: https://www.lafranceagricole.fr/actualites/elevage/porcs-sans-antibiotique-de-la-naissance-alabattage-1,0,538049227.html
 
 - brand: Co-op (UK)
   categories: [pork]
@@ -1217,6 +1291,18 @@
       isTitleDescriptive: true
       url: https://bcorporation.net/directory/ethique
 
+- brand: Two Farmers
+  categories: [snacks]
+  regions: [GB]
+  finding:
+    en: Speciality Food reported in 2024 that Two Farmers makes crisps from its own potatoes and seals them in home-compostable packets.
+    fr: Speciality Food a rapporté en 2024 que Two Farmers fabrique ses chips avec ses propres pommes de terre et les emballe dans des sachets compostables à domicile.
+  year: 2024
+  sources:
+    - publisher: Speciality Food
+      title: Two Farmers - Pioneers in sustainable crisps
+      url: https://www.specialityfoodmagazine.com/news/two-farmers-crisps-in-compostable-biodegradable-packaging
+
 - brand: Badger
   categories: [soap]
   regions: [US, CA]
@@ -1293,6 +1379,17 @@
       isTitleDescriptive: true
       url: https://wwf.panda.org/discover/our_focus/food_practice/sustainable_production/palm_oil/news_updates/?11153466/WW-launches-palm-oil-buyers-scorecard-2024
 
+- brand: Co-op (UK)
+  categories: [sugar]
+  regions: [GB]
+  finding:
+    en: Co-op says that all the bagged sugar on its shelves, own-brand and branded, has been Fairtrade since 2016.
+    fr: Co-op affirme que tout le sucre en paquet de ses rayons, de sa marque comme des autres, est Fairtrade depuis 2016.
+  sources:
+    - publisher: Co-op (company statement)
+      title: Fairtrade sugar
+      url: https://www.coop.co.uk/our-suppliers/fairtrade/fairtrade-sugar
+
 - brand: Clearspring
   categories: [tea]
   regions: [GB]
@@ -1304,6 +1401,17 @@
     - publisher: Ethical Consumer
       title: Tea
       url: https://www.ethicalconsumer.org/food-drink/shopping-guide/tea
+
+- brand: Clipper
+  categories: [tea]
+  regions: [GB, US]
+  finding:
+    en: Clipper says that all its black and green teas are Fairtrade and that its herbal teas are organic.
+    fr: Clipper affirme que tous ses thés noirs et verts sont Fairtrade et que ses infusions sont bio.
+  sources:
+    - publisher: Clipper (company statement)
+      title: Our Ethics
+      url: https://www.clipper-teas.us/about/our-ethics/
 
 - brand: Dragonfly
   categories: [tea]
@@ -1391,6 +1499,18 @@
       title: 'B Corp directory profile: Yogi Tea U.S.'
       isTitleDescriptive: true
       url: https://bcorporation.net/directory/yogi-tea-us
+
+- brand: Soy
+  categories: [tofu, plant milk]
+  regions: [FR]
+  finding:
+    en: A Biocoop shop wrote in 2021 that Soy's organic soybeans come from over 250 farmers within 150 km of its plant in south-west France.
+    fr: Un magasin Biocoop a écrit en 2021 que le soja bio de Soy vient de plus de 250 agriculteurs, dans un rayon de 150 km autour de son atelier du Sud-Ouest.
+  year: 2021
+  sources:
+    - publisher: Biocoop Lens
+      title: ADN Soja, par Soy
+      url: https://www.biocoop-lens2.com/actualites-biocoop-lens-2/adn-soja-par-soy-25781.html
 
 - brand: '365 by Whole Foods Market'
   categories: [toilet paper]

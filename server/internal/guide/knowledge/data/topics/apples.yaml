@@ -23,7 +23,7 @@ actions:
   - icon: leaf
     title: {en: Try a scab-resistant variety, fr: Osez une variété résistante}
     detail:
-      en: Apples such as Topaz, Ariane or Liberty need fewer fungicides than Gala or Golden.
+      en: Topaz, Ariane or Goldrush need fewer fungicides than Gala or Golden.
       fr: Topaz, Ariane ou Goldrush demandent moins de fongicides que Gala ou Golden.
   - icon: portion
     title: {en: Take the small and the russeted, fr: Prenez les petites et les tachées}

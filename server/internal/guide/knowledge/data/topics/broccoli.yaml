@@ -5,8 +5,8 @@ summary:
   en: A light vegetable, stalk and all.
   fr: Un légume léger, tige comprise.
 drivers:
-  en: A big, well-fertilised plant gives just one head, so the field is half or more of the figure. Chilled transport is the rest.
-  fr: 'Une grande plante bien fertilisée ne donne qu’une tête : le champ fait la moitié du chiffre ou plus. Le transport au froid fait le reste.'
+  en: A big, well-fertilised plant gives just one head, so the field is about half of the figure, or more. Chilled transport is the rest.
+  fr: 'Une grande plante bien fertilisée ne donne qu’une tête : le champ fait environ la moitié du chiffre, voire plus. Le transport au froid fait le reste.'
 serving:
   grams: 150
   label: {en: serving, fr: portion}

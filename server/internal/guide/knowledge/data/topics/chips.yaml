@@ -1,7 +1,7 @@
 name: {en: Potato chips, fr: Chips}
 aliases: [salty snacks, savoury snacks, biscuits apéritifs]
 food: potato-chip
-foods: [vegetable-chip, tortilla-chip, cheese-puff, snack-mix, pita-chip, pretzel]
+foods: [vegetable-chip, cheese-puff, snack-mix, pita-chip, pretzel]
 evidenceCategories: [snacks]
 summary:
   en: Modest in carbon, awkward to recycle.

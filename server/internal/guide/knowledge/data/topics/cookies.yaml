@@ -1,13 +1,13 @@
 name: {en: Cookies, fr: Biscuits}
 food: cookie
-foods: [oatmeal-cookie, chocolate-chip-cookie, chocolate-coated-cookie, sandwich-cookie, shortbread, tea-biscuit, speculoos, wafer, chocolate-wafer, fig-bar, graham-cracker, jaffa-cake]
+foods: [oatmeal-cookie, chocolate-chip-cookie, chocolate-coated-cookie, sandwich-cookie, shortbread, tea-biscuit, speculoos, wafer, chocolate-wafer, fig-bar, jaffa-cake]
 evidenceCategories: [biscuits]
 summary:
   en: Chocolate can double the footprint.
   fr: Le chocolat peut doubler l’empreinte.
 drivers:
-  en: The ingredients lead, with cocoa and butter far ahead of flour and sugar. In a plain biscuit, trays and wrappers can reach a quarter.
-  fr: Les ingrédients dominent, cacao et beurre loin devant la farine et le sucre. Pour un biscuit simple, barquettes et sachets peuvent atteindre un quart.
+  en: The ingredients lead, with cocoa and butter far ahead of flour and sugar. In a plain biscuit, trays and wrappers can be a quarter or so.
+  fr: Les ingrédients dominent, cacao et beurre loin devant la farine et le sucre. Pour un biscuit simple, barquettes et sachets peuvent faire environ un quart.
 serving:
   grams: 30
   label: {en: serving, fr: portion}

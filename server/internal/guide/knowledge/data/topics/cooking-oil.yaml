@@ -1,6 +1,6 @@
 name: {en: Cooking oil, fr: Huile de cuisine}
 food: vegetable-oil
-foods: [canola-oil, sunflower-oil, safflower-oil, corn-oil, soybean-oil, peanut-oil]
+foods: [canola-oil, sunflower-oil, safflower-oil, corn-oil, peanut-oil]
 evidenceCategories: [cooking oil]
 summary:
   en: Rapeseed and sunflower are the lighter seed oils.

@@ -3,8 +3,8 @@ food: orange-juice
 foods: [apple-juice, grape-juice, grapefruit-juice, pineapple-juice, cranberry-juice, pomegranate-juice, mango-juice, mixed-fruit-juice, apricot-nectar, smoothie]
 evidenceCategories: [juice]
 summary:
-  en: The journey weighs more than the fruit.
-  fr: Le trajet pèse plus que le fruit.
+  en: Most of its footprint comes after the orchard.
+  fr: L’essentiel de son empreinte vient après le verger.
 drivers:
   en: Transport, pressing and the container together outweigh the orchard. Apple juice comes out about a third lighter than orange.
   fr: Le transport, le pressage et le contenant pèsent ensemble plus que le verger. Le jus de pomme est plus léger d’environ un tiers que le jus d’orange.

@@ -1,6 +1,6 @@
 name: {en: Lentils, fr: Lentilles}
 food: dry-lentils
-foods: [green-lentils, red-lentils, split-peas, canned-lentils]
+foods: [green-lentils, red-lentils, canned-lentils]
 evidenceCategories: [pulses]
 summary:
   en: About the lightest protein in the shop.

@@ -2,6 +2,7 @@ name: {en: Veggie burgers, fr: Galettes végétales}
 aliases: [meat alternatives, meat substitutes, fake meat, substituts de viande, simili-carné]
 food: veggie-burger
 foods: [plant-based-burger, plant-based-mince, plant-based-sausage, plant-based-meatball, plant-based-nugget, plant-based-chicken, plant-based-breaded-cutlet, plant-based-hot-dog]
+evidenceCategories: [meat alternatives]
 summary:
   en: Processed, yet far lighter than the meat it replaces.
   fr: Transformé, mais bien plus léger que la viande.

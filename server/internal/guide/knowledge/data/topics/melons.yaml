@@ -14,7 +14,6 @@ serving:
   gramsByFood:
     fruit-salad: 150
     peach: 150
-    strawberry: 150
 comparison: [fruit-salad, pineapple, watermelon, cantaloupe, peach]
 widerImpacts:
   - kind: water
@@ -41,6 +40,6 @@ actions:
   - icon: read
     title: {en: Choose a heavy one, fr: Choisissez-le lourd}
     detail:
-      en: Weight, and scent at the ends of a cantaloupe, are the best guard against a bland one that gets left.
-      fr: Le poids et un pédoncule qui se décolle évitent le melon fade que personne ne finit.
+      en: Weight for its size is the best guard against a bland melon that nobody finishes.
+      fr: Un fruit lourd pour sa taille évite le melon fade que personne ne finit.
 certifications: [organic, fair-trade-usa, rainforest-alliance, hve]

@@ -1,7 +1,7 @@
 name: {en: Mozzarella, fr: Mozzarella}
 food: mozzarella
 foods: [burrata, ricotta, queso-fresco, paneer]
-evidenceCategories: [cheese]
+evidenceCategories: [fresh cheese]
 summary:
   en: Lighter than aged cheese, but eaten in bigger pieces.
   fr: Plus légère qu’un fromage affiné, mais on en met plus.

@@ -6,8 +6,8 @@ summary:
   en: Summer fruit that’s best left to summer.
   fr: Des fruits d’été, à laisser à l’été.
 drivers:
-  en: Peaches crop heavily and are among the lightest fruit; cherries and apricots yield less per tree and come out higher. Winter stone fruit may be flown in, which the figure leaves out.
-  fr: Le pêcher donne beaucoup et ses fruits sont parmi les plus légers ; cerises et abricots rendent moins et pèsent plus. En hiver, ils arrivent parfois par avion, ce que le chiffre n’inclut pas.
+  en: Peaches crop heavily and are among the lightest fruit; plums come out higher, and so do cherries and apricots with their punnets. Winter stone fruit may be flown in, which the figure leaves out.
+  fr: Le pêcher donne beaucoup et ses fruits sont parmi les plus légers ; les prunes pèsent plus, tout comme cerises et abricots avec leurs barquettes. En hiver, ils arrivent parfois par avion, ce que le chiffre n’inclut pas.
 serving:
   grams: 150
   label: {en: serving, fr: portion}

@@ -1,6 +1,6 @@
 name: {en: Salmon, fr: Saumon}
 food: salmon
-foods: [smoked-salmon, canned-salmon]
+foods: [smoked-salmon]
 evidenceCategories: [salmon]
 summary:
   en: Mostly farmed, and its feed makes the footprint.
@@ -13,7 +13,6 @@ serving:
   label: {en: serving, fr: portion}
   gramsByFood:
     smoked-salmon: 50
-    canned-salmon: 100
     mussel: 400
 comparison: [cod, salmon, trout, mussel, mackerel, herring]
 widerImpacts:

@@ -1,6 +1,7 @@
 name: {en: Tofu, fr: Tofu}
 food: tofu
 foods: [silken-tofu, smoked-tofu, tempeh]
+evidenceCategories: [tofu]
 summary:
   en: So light that the pack outweighs the beans.
   fr: Si léger que l’emballage pèse plus que le soja.

@@ -6,8 +6,8 @@ summary:
   en: Milk comes first, and the pot comes second.
   fr: Le lait d’abord, le pot ensuite.
 drivers:
-  en: Milk is the largest part, and packaging is next at around a fifth, which is a lot for a dairy food. Flavouring changes the figure very little.
-  fr: 'Le lait pèse le plus, puis l’emballage, environ un cinquième : c’est beaucoup pour un laitage. Le parfum change très peu le chiffre.'
+  en: Milk is the largest part, and packaging can reach about a fifth, which is a lot for a dairy food. Flavouring changes the figure very little.
+  fr: 'Le lait pèse le plus, et l’emballage peut atteindre environ un cinquième : c’est beaucoup pour un laitage. Le parfum change très peu le chiffre.'
 serving:
   grams: 125
   label: {en: pot, fr: pot}
