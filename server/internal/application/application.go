@@ -60,7 +60,7 @@ func New(ctx context.Context, config Config, clock clock.Clock, logger *slog.Log
 
 	for _, wire := range []func() error{
 		a.wireAccounts, a.wireJobs, a.wireProducts, a.wireLists, a.wireGuides, a.wireRecipes,
-		a.wireProgress, a.wireInstacart, a.wireIdentities, a.wireRouter,
+		a.wireProgress, a.wireInstacart, a.wireIdentities, a.wireMaintenance, a.wireRouter,
 	} {
 		if err := wire(); err != nil {
 			return nil, errors.Join(err, a.Close())
