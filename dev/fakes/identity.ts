@@ -1,5 +1,5 @@
 import type { IdentityServices } from '@/services/identity/types';
 
 export function createFakeIdentityServices(): IdentityServices {
-  return {};
+  return { clients: [] };
 }

@@ -22,7 +22,10 @@ const SIGNED_IN_ROUTES = [
 
   'recipe/[id]',
 
-  'settings',
+  'settings/index',
+  'settings/region',
+  'settings/never-suggest',
+  'settings/credits',
   'how-we-estimate',
 ];
 

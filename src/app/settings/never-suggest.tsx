@@ -1,0 +1,1 @@
+export { NeverSuggestScreen as default } from '@/components/settings/NeverSuggestScreen';
