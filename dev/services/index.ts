@@ -1,11 +1,11 @@
 import { Platform } from 'react-native';
 
 import { coreDeviceServices } from '@/services/core/device';
+import { createGuideServices } from '@/services/guides/device';
 import type { Services } from '@/services/types';
 
 import { getDevApiUrl } from './apiUrl';
 import { browserStandIns } from './browser';
-import { createDevGuideServices } from './guides';
 import { createDevIdentityServices } from './identity';
 import { createDevInstacartServices } from './instacart';
 import { createDevProductServices } from './products';
@@ -18,7 +18,7 @@ export function createDevServices(): Services {
     crashReporter: { reportError: (error) => console.error(error) },
     api: { baseUrl: getDevApiUrl() },
     products: createDevProductServices(),
-    guides: createDevGuideServices(),
+    guides: createGuideServices(),
     recipes: createDevRecipeServices(),
     instacart: createDevInstacartServices(),
     identity: createDevIdentityServices(),

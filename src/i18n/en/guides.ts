@@ -1,1 +1,90 @@
-export const guides = {} as const;
+export const guides = {
+  offline: 'Saved guides still open.',
+  entry: {
+    title: 'What are you buying?',
+    region: 'Tips, labels and brands · {{region}}',
+    label: 'Any food or product',
+    generate: 'Generate',
+    missing: 'Type a product first, like “coffee”.',
+  },
+  topics: {
+    all: 'All topics',
+    hint: 'Not here? Type any food to get its guide.',
+    fromLists: 'From your lists',
+    others: 'More topics',
+  },
+  saved: {
+    title: 'Saved guides',
+    count_one: '{{count}} guide',
+    count_other: '{{count}} guides',
+    search: 'Search saved guides',
+    noFigure: 'No CO₂ figure',
+    emptyTitle: 'Know what to pick',
+    emptyMessage: 'Generate a guide and it stays here, ready in the aisle, even with no signal.',
+    noMatchTitle: 'No saved guide matches',
+    noMatchMessage: 'Try another word, or generate a new guide above.',
+  },
+  unknown: {
+    title: 'No guide for “{{query}}” yet',
+    message: 'Try a simpler name, like “tea” or “shampoo”.',
+    nearest: 'Did you mean',
+    browse: 'Browse guides',
+  },
+  guide: {
+    title: 'Guide',
+    regenerate: 'Regenerate',
+    regenerated: 'Your guide is up to date.',
+    otherRegion: 'Your region is now {{region}}.',
+    update: 'Update guide',
+    delete: 'Delete guide',
+    deleteTitle: 'Delete this guide?',
+    deleteMessage: 'You can generate it again at any time.',
+    generated: 'Generated {{date}}.',
+  },
+  hero: {
+    perKg: 'CO₂e per kg',
+    perServing: 'CO₂e per {{serving}}',
+    noFigure: 'Our data covers food and drink, so this guide has no CO₂ figure.',
+  },
+  footprint: {
+    title: 'What makes up its footprint',
+    basis: '{{name}}, on average. Source: ADEME, AGRIBALYSE 3.2.',
+    proxyBasis: 'Estimated from a similar food: {{name}}. Source: ADEME, AGRIBALYSE 3.2.',
+  },
+  actions: 'What you can do',
+  widerImpacts: 'Beyond carbon',
+  comparison: {
+    title: 'How it compares',
+    add: 'Add {{name}} to a list',
+    added: '{{name}} added to {{list}}',
+  },
+  season: {
+    title: 'When it’s in season',
+    inSeason: 'In season now',
+    outOfSeason: 'Not this month',
+    hint: '{{region}}: typical months for the home-grown crop. They vary by area.',
+  },
+  labels: {
+    title: 'Labels to look for',
+    verifies: 'What it verifies',
+    doesNotVerify: 'What it doesn’t',
+    website: 'Visit its website',
+  },
+  brands: {
+    title: 'Brands',
+    none: 'We have no sourced reports about brands of this product in your region. That isn’t evidence for or against any of them.',
+    concerns: {
+      title: 'Reported concerns',
+      none: 'We have no sourced concerns for your region. That doesn’t mean there are none.',
+    },
+    positives: {
+      title: 'Brands with good options',
+      none: 'We have no sourced examples for your region yet. Labels are your best guide.',
+    },
+    undated: 'Undated',
+    showMore_one: 'Show {{count}} more report',
+    showMore_other: 'Show {{count}} more reports',
+    disclaimer:
+      'Things may have changed since a report, and a missing brand is neither good nor bad. Tap a source to read it yourself.',
+  },
+} as const;

@@ -1,5 +1,11 @@
+import { createGuide, regenerateGuide } from '@/api/generated';
+import { callApi } from '@/api/request';
+
 import type { GuideServices } from './types';
 
 export function createGuideServices(): GuideServices {
-  return {};
+  return {
+    generateGuide: (body) => callApi(createGuide({ body })),
+    regenerateGuide: (guideId) => callApi(regenerateGuide({ path: { guideId } })),
+  };
 }

@@ -1,1 +1,6 @@
-export type GuideServices = Record<string, never>;
+import type { Guide, GuideRequest } from '@/api/generated';
+
+export interface GuideServices {
+  generateGuide(request: GuideRequest): Promise<Guide>;
+  regenerateGuide(guideId: string): Promise<Guide>;
+}

@@ -1,5 +1,0 @@
-import type { GuideServices } from '@/services/guides/types';
-
-export function createDevGuideServices(): GuideServices {
-  return {};
-}

@@ -1,5 +1,0 @@
-import type { IdentityServices } from '@/services/identity/types';
-
-export function createDevIdentityServices(): IdentityServices {
-  return {};
-}
