@@ -160,7 +160,7 @@
       url: https://www.surfertoday.com/environment/the-dirty-dozen-the-top-polluting-brands-in-the-uk-in-2021
 
 - brand: Mondelēz International
-  categories: [biscuits, snacks, chocolate]
+  categories: [biscuits, chocolate]
   regions: [GLOBAL]
   finding:
     en: Break Free From Plastic's 2023 audit of litter in 41 countries ranked Mondelēz fifth among companies for branded plastic waste.
@@ -416,7 +416,7 @@
       url: https://www.ran.org/the-understory/brands-fall-short-deforestation-human-rights
 
 - brand: Mondelēz International
-  categories: [chocolate, biscuits, snacks]
+  categories: [chocolate, biscuits]
   regions: [GLOBAL]
   finding:
     en: Rainforest Action Network's 2023 scorecard on deforestation and human rights in supply chains placed Mondelēz among the weakest performers.

@@ -20,20 +20,20 @@ widerImpacts:
       fr: Interdites au Royaume-Uni et limitées dans l’UE, elles restent courantes en Amérique du Nord.
 actions:
   - icon: portion
-    title: {en: Crumble it over the dish, fr: Émiettez-le sur le plat}
+    title: {en: Scatter it over the dish, fr: Parsemez-en le plat}
     detail:
-      en: One crisp rasher on top tastes of more than three cooked into the sauce.
-      fr: Une tranche croustillante sur le dessus a plus de goût que trois noyées dans la sauce.
+      en: A little, fried crisp and added last, tastes of more than a whole pack lost in the sauce.
+      fr: Un peu, bien grillé et ajouté à la fin, a plus de goût qu’un paquet noyé dans la sauce.
   - icon: swap
     title: {en: Get the smoke from paprika, fr: Le fumé vient du paprika}
     detail:
       en: Mushrooms browned hard with smoked paprika work in pasta and quiche.
       fr: Des champignons bien dorés au paprika fumé font merveille dans les pâtes et la quiche.
   - icon: freeze
-    title: {en: Freeze rashers one by one, fr: Congelez tranche par tranche}
+    title: {en: Freeze it in small portions, fr: Congelez en petites portions}
     detail:
-      en: Rolled up separately, they go straight from the freezer to the pan.
-      fr: Roulées séparément, elles passent directement du congélateur à la poêle.
+      en: Rolled rashers and loose lardons go straight from the freezer to the pan.
+      fr: Tranches roulées et lardons passent directement du congélateur à la poêle.
   - icon: label
     title: {en: Look for crate-free pork, fr: Un porc élevé sans cages}
     detail:

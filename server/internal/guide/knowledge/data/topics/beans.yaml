@@ -1,5 +1,4 @@
 name: {en: Beans, fr: Haricots en grains}
-aliases: [pulses, legumes, légumineuses, légumes secs]
 food: canned-kidney-beans
 foods: [canned-black-beans, canned-pinto-beans, canned-white-beans, canned-butter-beans, canned-black-eyed-peas, canned-flageolet-beans, baked-beans, dry-black-beans, dry-kidney-beans, dry-pinto-beans, dry-white-beans, dry-chickpeas, canned-chickpeas]
 evidenceCategories: [pulses]

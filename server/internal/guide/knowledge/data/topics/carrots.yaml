@@ -1,5 +1,4 @@
 name: {en: Carrots, fr: Carottes}
-aliases: [root vegetables, légumes racines]
 food: carrot
 foods: [parsnip, turnip, rutabaga, celery-root, beet, baby-carrot]
 summary:

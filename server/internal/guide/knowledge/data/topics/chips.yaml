@@ -1,5 +1,5 @@
 name: {en: Potato chips, fr: Chips}
-aliases: [salty snacks, savoury snacks, biscuits apéritifs]
+aliases: [salty snacks, savoury snacks]
 food: potato-chip
 foods: [vegetable-chip, cheese-puff, snack-mix, pita-chip, pretzel]
 evidenceCategories: [snacks]

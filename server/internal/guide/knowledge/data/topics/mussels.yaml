@@ -1,5 +1,5 @@
 name: {en: Mussels, fr: Moules}
-aliases: [shellfish, coquillages]
+aliases: [coquillages]
 food: mussel
 foods: [oyster, clam]
 summary:

@@ -1,5 +1,5 @@
 name: {en: White fish, fr: Poisson blanc}
-aliases: [seafood, produits de la mer]
+aliases: [produits de la mer]
 food: cod
 foods: [haddock, pollock, whiting, hake, coley, plaice, lemon-sole, sole, hoki, ling, monkfish, smoked-haddock, salt-cod]
 evidenceCategories: [seafood]
@@ -45,7 +45,7 @@ actions:
       en: The blue label means that this fishery’s stock was assessed, though it may still be trawled.
       fr: Le label bleu signifie que le stock a été évalué, même si la pêche peut se faire au chalut.
   - icon: freeze
-    title: {en: Keep frozen fillets in, fr: Ayez des filets surgelés}
+    title: {en: Stock frozen fillets, fr: Ayez des filets surgelés}
     detail:
       en: Counter fish has often been thawed and lasts a day; frozen lets you take out one at a time.
       fr: À l’étal, le poisson est parfois décongelé et ne tient qu’un jour ; surgelé, il se sort filet par filet.
