@@ -54,29 +54,25 @@ func joinAlternatives(clauses [][]word) [][]word {
 	return append([][]word{slices.Concat(clauses[0], []word{newWord("or")}, clauses[1])}, clauses[2:]...)
 }
 
-// splitClauses returns the runs of words between commas, then those in parentheses.
+// splitClauses returns the runs of words between punctuation, those in parentheses last.
 func splitClauses(words []word) [][]word {
-	if !slices.ContainsFunc(words, func(current word) bool { return current.is(classPunctuation) }) {
-		return [][]word{words}
-	}
-	clauses, enclosedClauses := [][]word{nil}, [][]word(nil)
-	depth := 0
-	for _, current := range words {
-		target := &clauses
-		if depth > 0 || current.text == "(" {
-			target = &enclosedClauses
+	clauses, enclosedClauses := make([][]word, 0, 4), [][]word(nil)
+	depth, start := 0, 0
+	for end := 0; end <= len(words); end++ {
+		if end < len(words) && !words[end].is(classPunctuation) {
+			continue
 		}
-		switch current.text {
-		case "(":
+		if end > start && depth == 0 {
+			clauses = append(clauses, words[start:end])
+		} else if end > start {
+			enclosedClauses = append(enclosedClauses, words[start:end])
+		}
+		if end < len(words) && words[end].text == "(" {
 			depth++
-			*target = append(*target, nil)
-		case ")":
+		} else if end < len(words) && words[end].text == ")" {
 			depth = max(depth-1, 0)
-		case ",":
-			*target = append(*target, nil)
-		default:
-			(*target)[len(*target)-1] = append((*target)[len(*target)-1], current)
 		}
+		start = end + 1
 	}
 	return append(clauses, enclosedClauses...)
 }
@@ -101,6 +97,10 @@ func (m *matcher) matchClause(words []word) head {
 	if words[splitIndex].is(classPreposition) {
 		// In "ready to eat apricots" the preposition is part of a descriptor.
 		isDescriptor := len(before) > 0 && !slices.ContainsFunc(before, func(current word) bool { return !current.is(classSkippable) })
+		if words[splitIndex].text == "from" && first.end-first.start == 1 && first.getNoun().is(classCut) {
+			// In "meat from a lobster" the source names the food.
+			return m.matchClause(after)
+		}
 		if isDescriptor && (first.food == nil || first.getNoun().is(classDescriptor)) {
 			return m.matchClause(after)
 		}

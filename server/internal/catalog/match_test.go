@@ -75,7 +75,7 @@ func TestMatchRefusesUnknownHeadNoun(t *testing.T) {
 func TestMatchTakesSourceFromModifier(t *testing.T) {
 	assertMatches(t, "en-US", map[string]string{
 		"salmon burger": "salmon", "cauliflower steak": "cauliflower", "walnut milk": "oat-milk", "taleggio cheese": "taleggio",
-		"cream of chicken": "chicken-soup", "egg salad": "",
+		"cream of chicken": "chicken-soup", "chuck beef": "beef-chuck", "meat from steamed crabs": "crab", "egg salad": "",
 	})
 }
 
@@ -98,7 +98,7 @@ func TestMatchSelectsStateThatNameGives(t *testing.T) {
 	assertMatches(t, "en-US", map[string]string{
 		"dry chickpeas": "dry-chickpeas", "tomatoes, canned": "canned-tomatoes", "frozen sliced strawberries": "frozen-strawberry",
 		"dried wild mushrooms": "dried-mushroom", "dried kiwi": "dried-fruit", "cooked brown rice": "cooked-rice",
-		"cooked, cold rice": "cooked-rice", "rice, cooked": "white-rice", "beef, minced": "ground-beef", "onion, minced": "onion", "dried cucumber": "",
+		"cooked chicken breasts": "cooked-chicken", "cooked, cold rice": "cooked-rice", "rice, cooked": "white-rice", "beef, minced": "ground-beef", "onion, minced": "onion", "dried cucumber": "",
 	})
 }
 
@@ -106,7 +106,7 @@ func TestMatchLineTakesStateFromAmount(t *testing.T) {
 	assertMatches(t, "en-US", map[string]string{
 		"2 cans lentils": "canned-lentils", "1 tsp basil": "dried-basil", "1 tsp chopped basil": "basil",
 		"1 bunch coriander": "cilantro", "1 cup coffee": "brewed-coffee", "1 chicken": "whole-chicken",
-		"1 cup chopped tomatoes": "tomato", "juice of 2 limes": "lime", "1 pepper": "bell-pepper", "1 tsp pepper": "black-pepper",
+		"1 cup chopped tomatoes": "tomato", "juice of 2 limes": "lime", "2 ears corn": "corn-on-the-cob", "1 pepper": "bell-pepper", "1 tsp pepper": "black-pepper",
 	})
 	assertMatches(t, "fr-FR", map[string]string{"2 boîtes de tomates": "canned-tomatoes", "2 gousses de vanille": "vanilla-bean"})
 }

@@ -74,7 +74,7 @@ func (s *speller) findNeighbor(spelling string) string {
 	for offset := 1; offset <= len(spelling); offset++ {
 		for _, candidate := range s.spellingsByDeletion[spelling[:offset]+spelling[min(offset+1, len(spelling)):]] {
 			text := s.wordsBySpelling[candidate]
-			if count := s.countsByStem[getStem(text)]; count > bestCount && isTypingError(spelling, candidate) {
+			if count := s.countsByStem[newWord(text).stem]; count > bestCount && isTypingError(spelling, candidate) {
 				bestText, bestCount = text, count
 			}
 		}

@@ -43,7 +43,7 @@ func (m *matcher) applyState(found head, others []word) *Food {
 }
 
 // findStatedVariant returns the head's food in a state that the name gives. If
-// the state changes the intensity, the noun alone may name it: "dried wild
+// the state changes the intensity, one word of the head may name it: "dried wild
 // mushrooms" are dried mushrooms.
 func (m *matcher) findStatedVariant(found head, foodState state) *Food {
 	if foodState == stateCooked && found.food.Group == GroupLegumeTofu {
@@ -52,8 +52,11 @@ func (m *matcher) findStatedVariant(found head, foodState state) *Food {
 	if variant := m.findSimilarVariant(found.food, joinStems(found.getWords()), foodState); variant != nil {
 		return variant
 	}
-	if foodState == stateCooked || !keepsIntensity(found.food, foodState) {
-		if variant := m.findSimilarVariant(found.food, found.getNoun().stem, foodState); variant != nil && variant.Group == found.food.Group {
+	if foodState != stateCooked && foodState != stateBrewed && keepsIntensity(found.food, foodState) {
+		return nil
+	}
+	for _, headWord := range append([]word{found.getNoun()}, found.getWords()...) {
+		if variant := m.findSimilarVariant(found.food, headWord.stem, foodState); variant != nil && variant.Group == found.food.Group {
 			return variant
 		}
 	}
@@ -114,6 +117,8 @@ func (m *matcher) getImpliedState(food *Food, others []word) state {
 	case unit == quantity.Can:
 		return stateCanned
 	case isSeasoning && (isFreshlyCut || unit == quantity.Bunch || unit == quantity.Sprig || unit == quantity.Handful || unit == quantity.Leaf):
+		return stateFresh
+	case unit == quantity.Ear:
 		return stateFresh
 	case food.Group == GroupCoffeeTea && unit.IsVolume() && unit != quantity.Teaspoon && unit != quantity.Tablespoon:
 		return stateBrewed

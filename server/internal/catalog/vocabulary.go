@@ -68,7 +68,7 @@ var classesByWord = mergeWordClasses([]classWords{
 	{classCut, inflectNoun(`steak chop cutlet rib roast joint loin tenderloin sirloin shoulder leg shank neck breast thigh
 		wing drumstick rack belly burger mince meatball nugget escalope medallion cuisse aile epaule cote cotelette roti
 		jarret aiguillette boulette brochette`) + " patty patties meat viande"},
-	{classGeneric, inflectNoun(`cheese nut pasta noodle mushroom lettuce salad fish rice bean lentil pea sauce fruit meat
+	{classGeneric, inflectNoun(`beef pork lamb cheese nut pasta noodle mushroom lettuce salad fish rice bean lentil pea sauce fruit meat
 		bread roll wine beer herb spice pepper chili chile chilli squash cabbage melon sausage cereal cookie biscuit cracker
 		fromage champignon salade poisson riz haricot viande pain vin pate piment`) + " chilies chillies greens"},
 	{classLink, "of de d du des la les a au aux en s"},

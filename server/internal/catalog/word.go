@@ -1,6 +1,9 @@
 package catalog
 
 import (
+	"cmp"
+	"iter"
+	"maps"
 	"strings"
 	"unicode"
 
@@ -44,7 +47,7 @@ func joinStems(words []word) string {
 
 func splitWords(name string) []word {
 	folded := textfold.Fold(name)
-	words := make([]word, 0, strings.Count(folded, " ")+strings.Count(folded, ",")+2)
+	words := make([]word, 0, strings.Count(folded, " ")+strings.Count(folded, ",")+4)
 	start := -1
 	for offset, character := range folded + " " {
 		if unicode.IsLetter(character) || unicode.IsNumber(character) {
@@ -95,23 +98,44 @@ func appendWord(words []word, text string) []word {
 	return append(words, newWord(text))
 }
 
-func newWord(text string) word {
-	result := word{text: text, class: classesByWord[text], state: statesByWord[text]}
-	if result.state != stateNone || strings.ContainsFunc(text, unicode.IsNumber) {
-		result.class |= classDescriptor
+// vocabularyWords holds the words of vocabulary.go, so that newWord needs one lookup for any word.
+var vocabularyWords = listVocabularyWords()
+
+func listVocabularyWords() map[string]word {
+	words := map[string]word{}
+	for _, texts := range []iter.Seq[string]{maps.Keys(classesByWord), maps.Keys(statesByWord), maps.Keys(stemsByIrregularWord)} {
+		for text := range texts {
+			words[text] = newVocabularyWord(text)
+		}
 	}
-	if !result.is(classLink | classPunctuation) {
-		result.stem = getStem(text)
+	return words
+}
+
+func newWord(text string) word {
+	if known, isInVocabulary := vocabularyWords[text]; isInVocabulary {
+		return known
+	}
+	result := word{text: text, stem: getStem(text)}
+	if strings.ContainsFunc(text, unicode.IsNumber) {
+		result.class = classDescriptor
 	}
 	return result
 }
 
-// getStem maps the singular and plural of an English or French word to one
+func newVocabularyWord(text string) word {
+	result := word{text: text, class: classesByWord[text], state: statesByWord[text]}
+	if result.state != stateNone {
+		result.class |= classDescriptor
+	}
+	if !result.is(classLink | classPunctuation) {
+		result.stem = cmp.Or(stemsByIrregularWord[text], getStem(text))
+	}
+	return result
+}
+
+// getStem maps the regular singular and plural of an English or French word to one
 // string, which need not be a word: "cookie" and "cookies" give "cooky".
 func getStem(text string) string {
-	if stem, isIrregular := stemsByIrregularWord[text]; isIrregular {
-		return stem
-	}
 	const minPluralLength = 4
 	if len(text) >= minPluralLength && (hasAnySuffix(text, "aux", "eux", "oux") || (strings.HasSuffix(text, "s") && !strings.HasSuffix(text, "ss"))) {
 		text = text[:len(text)-1]

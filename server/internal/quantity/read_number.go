@@ -8,6 +8,8 @@ import (
 	"punnet/server/internal/locale"
 )
 
+var separatorRemover = strings.NewReplacer(".", "", ",", "")
+
 // parser reads the tokens of one line. Each read method takes the index of a
 // token and returns the index after what it read, which is the same index if it
 // read nothing.
@@ -137,7 +139,7 @@ func (p *parser) readDecimal(index int) (value float64, next int) {
 		digits += p.getText(index)
 	}
 	if separatorOffset := strings.LastIndexAny(digits, ".,"); separatorOffset >= 0 {
-		whole := strings.NewReplacer(".", "", ",", "").Replace(digits[:separatorOffset])
+		whole := separatorRemover.Replace(digits[:separatorOffset])
 		if p.isThousandsSeparator(digits, separatorOffset, unitsByWord[p.getText(index+1)]) {
 			digits = whole + digits[separatorOffset+1:]
 		} else {

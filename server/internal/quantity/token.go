@@ -51,7 +51,10 @@ var markerPattern = regexp.MustCompile(`^(?:(?:[-–—*+>•·◦‣⁃\p{So}\x
 
 // cleanLine collapses white space, drops invisible characters and removes list markers.
 func cleanLine(text string) string {
-	text = strings.Join(strings.Fields(strings.Map(mapInvisible, text)), " ")
+	text = strings.Trim(strings.Map(mapInvisible, text), " ")
+	if strings.Contains(text, "  ") {
+		text = strings.Join(strings.Fields(text), " ")
+	}
 	withoutMarkers := text[len(markerPattern.FindString(text)):]
 	if withoutMarkers == "" && strings.ContainsFunc(text, isEmoji) {
 		return text
@@ -61,9 +64,11 @@ func cleanLine(text string) string {
 
 func mapInvisible(character rune) rune {
 	switch {
-	case unicode.IsControl(character):
+	case character >= ' ' && character <= '~':
+		return character
+	case unicode.IsControl(character) || unicode.IsSpace(character):
 		return ' '
-	case character >= utf8.RuneSelf && unicode.Is(unicode.Cf, character):
+	case unicode.Is(unicode.Cf, character):
 		return -1
 	default:
 		return character
