@@ -22,7 +22,7 @@ type HiddenSwap struct {
 // GetSwapFilter returns the user's exclusions and hidden swaps, for suggestions made outside a list.
 func (s *Service) GetSwapFilter(ctx context.Context, user account.User) (footprint.SwapFilter, error) {
 	hidden, err := findHiddenSwaps(s.database.WithContext(ctx), user.ID)
-	return footprint.SwapFilter{Exclusions: toExclusions(user.Exclusions), Hidden: hidden}, err
+	return footprint.SwapFilter{Exclusions: user.GetExclusions(), Hidden: hidden}, err
 }
 
 // GetHiddenSwaps returns the user's hidden swaps, newest first.

@@ -31,7 +31,7 @@ func (s *Service) AddItem(ctx context.Context, user account.User, listID uuid.UU
 	}
 	return s.insertItem(ctx, user, ItemKey{ListID: listID, ItemID: newItem.ID}, write, func(m *mutation) (content, error) {
 		if itemContent.FoodID == "" && itemContent.ProductID == "" {
-			itemContent.FoodID, err = m.matchFoodID(itemContent.Name)
+			itemContent.FoodID, err = m.matchFoodID(itemContent)
 		}
 		return itemContent, err
 	})

@@ -35,11 +35,12 @@ func (s *Service) UpdateItem(ctx context.Context, user account.User, key ItemKey
 		return Item{}, err
 	}
 	return s.mutateItem(ctx, user, key, write, func(m *mutation, item *itemRow) error {
-		edited, err := m.editIdentity(item, update, product)
+		// The amount comes first, because it is evidence for matching a new name.
+		edited, err := m.editIdentity(item, m.editAmount(item, update), update, product)
 		if err != nil {
 			return err
 		}
-		if err := m.replaceContent(item, m.editAmount(item, edited, update)); err != nil {
+		if err := m.replaceContent(item, edited); err != nil {
 			return err
 		}
 		if update.Purchased != nil {
@@ -80,9 +81,8 @@ func (s *Service) normalizeItemUpdate(user account.User, update *ItemUpdate) err
 	return nil
 }
 
-// editIdentity returns the item's content with the name, food and product of update, if they win.
-func (m *mutation) editIdentity(item *itemRow, update ItemUpdate, product *Product) (content, error) {
-	current := item.Content
+// editIdentity returns current with the name, food and product of update, if they win.
+func (m *mutation) editIdentity(item *itemRow, current content, update ItemUpdate, product *Product) (content, error) {
 	if update.Name == nil && update.FoodID == nil && product == nil {
 		return current, nil
 	}
@@ -112,13 +112,14 @@ func (m *mutation) buildIdentity(current content, update ItemUpdate, product *Pr
 	if update.FoodID != nil {
 		edited.FoodID = *update.FoodID
 	} else if isRenamed {
-		edited.FoodID, err = m.matchFoodID(edited.Name)
+		edited.FoodID, err = m.matchFoodID(edited)
 	}
 	return edited, err
 }
 
-// editAmount returns current with the quantity and unit of update, if they win.
-func (m *mutation) editAmount(item *itemRow, current content, update ItemUpdate) content {
+// editAmount returns the item's content with the quantity and unit of update, if they win.
+func (m *mutation) editAmount(item *itemRow, update ItemUpdate) content {
+	current := item.Content
 	if update.Quantity == nil && update.Unit == nil && !update.ClearsQuantity {
 		return current
 	}

@@ -17,7 +17,7 @@ type Member struct {
 	ListID      uuid.UUID
 	UserID      uuid.UUID
 	DisplayName string
-	Exclusions  []string `gorm:"serializer:json"`
+	Exclusions  []catalog.Exclusion `gorm:"serializer:json"`
 	JoinedAt    time.Time
 	LeftAt      *time.Time
 }
@@ -88,16 +88,8 @@ func listExclusions(members []Member) []catalog.Exclusion {
 	var exclusions []catalog.Exclusion
 	for _, member := range members {
 		if member.isCurrent() {
-			exclusions = append(exclusions, toExclusions(member.Exclusions)...)
+			exclusions = append(exclusions, member.Exclusions...)
 		}
-	}
-	return exclusions
-}
-
-func toExclusions(names []string) []catalog.Exclusion {
-	exclusions := make([]catalog.Exclusion, len(names))
-	for index, name := range names {
-		exclusions[index] = catalog.Exclusion(name)
 	}
 	return exclusions
 }

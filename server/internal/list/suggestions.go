@@ -46,18 +46,18 @@ func (s *Service) GetSuggestions(ctx context.Context, user account.User) (Sugges
 		return Suggestions{}, fmt.Errorf("find earlier items: %w", err)
 	}
 	result := Suggestions{ETag: s.formatETag(user, fmt.Sprintf("%q", earlierItems))}
-	seenKeys := map[string]bool{}
-	addSuggestion := func(suggestion Suggestion) {
-		if key := getNameKey(suggestion.Name); !seenKeys[key] {
-			seenKeys[key] = true
-			result.Suggestions = append(result.Suggestions, suggestion)
+	earlierKeys, earlierFoodIDs := map[string]bool{}, map[string]bool{}
+	for _, item := range earlierItems {
+		if key := getNameKey(item.Name); !earlierKeys[key] {
+			earlierKeys[key], earlierFoodIDs[item.FoodID] = true, true
+			result.Suggestions = append(result.Suggestions, Suggestion{Name: item.Name, Food: s.foods.GetFood(item.FoodID), IsEarlierItem: true})
 		}
 	}
-	for _, item := range earlierItems {
-		addSuggestion(Suggestion{Name: item.Name, Food: s.foods.GetFood(item.FoodID), IsEarlierItem: true})
-	}
 	for _, food := range s.foods.ListFoods() {
-		addSuggestion(Suggestion{Name: food.GetName(user.GetLocale()), Food: food})
+		// Checking the id first avoids normalizing every name in the catalog.
+		if name := food.GetName(user.GetLocale()); !earlierFoodIDs[food.ID] || !earlierKeys[getNameKey(name)] {
+			result.Suggestions = append(result.Suggestions, Suggestion{Name: name, Food: food})
+		}
 	}
 	return result, nil
 }
