@@ -22,17 +22,17 @@ type sampleList struct {
 var sampleLists = []sampleList{
 	{
 		name: "Sunday brunch", age: 72 * time.Hour,
-		items:        []string{"4 croissants", "6 eggs", "Blueberries 250 g", "Ground coffee 250 g", "Orange juice 1 L"},
+		items:        []string{"4 Croissants", "6 Eggs", "Blueberries 250 g", "Ground coffee 250 g", "Orange juice 1 L"},
 		partnerItems: []string{"Smoked salmon 150 g", "Cream cheese 200 g", "Maple syrup 250 ml"},
 	},
 	{
 		name: "Farmers’ market", age: 48 * time.Hour,
-		items: []string{"Carrots 1 kg", "6 apples", "Broccoli 500 g", "Strawberries 500 g", "3 leeks", "Potatoes 2 kg", "Kale 200 g"},
+		items: []string{"Carrots 1 kg", "6 Apples", "Broccoli 500 g", "Strawberries 500 g", "3 Leeks", "Potatoes 2 kg", "Kale 200 g"},
 	},
 	{
 		name: "Taco night", age: 24 * time.Hour,
-		items:        []string{"3 avocados", "2 cans black beans", "8 tortillas", "2 bell peppers"},
-		partnerItems: []string{"2 limes", "Salsa 300 g"},
+		items:        []string{"3 Avocados", "2 cans Black beans", "8 Tortillas", "2 Bell peppers"},
+		partnerItems: []string{"2 Limes", "Salsa 300 g"},
 	},
 	{
 		name: "Weekly shop", age: time.Hour,

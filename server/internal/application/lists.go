@@ -2,6 +2,7 @@ package application
 
 import (
 	"context"
+	"math"
 
 	"github.com/google/uuid"
 
@@ -11,6 +12,7 @@ import (
 	"punnet/server/internal/list"
 	"punnet/server/internal/list/live"
 	"punnet/server/internal/product"
+	"punnet/server/internal/quantity"
 )
 
 // ListFeature holds the list services.
@@ -50,8 +52,11 @@ func (s listProductSource) GetListProduct(ctx context.Context, user account.User
 	if found.Food != nil {
 		result.FoodID = found.Food.ID
 	}
-	if found.Figures != nil && !found.Figures.IsMassAssumed {
-		result.PackageMassKg = found.Figures.MassKg
+	if size, isMeasured := found.PackageSize.GetSize(); isMeasured {
+		result.PackageSize = size
+	} else if found.Figures != nil && !found.Figures.IsMassAssumed {
+		// The package is a count of pieces.
+		result.PackageSize = quantity.Size{Quantity: math.Round(found.Figures.MassKg * 1000), Unit: quantity.Gram}
 	}
 	return result, nil
 }

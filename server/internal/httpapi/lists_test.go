@@ -27,6 +27,15 @@ func TestAnalyseListRanksBeefFirst(t *testing.T) {
 	assert.Equal(t, []uuid.UUID{beef.ID, oatMilk.ID}, analysed.HighestImpactItemIds)
 }
 
+func TestAddListItemMatchesWithTheAmountAsEvidence(t *testing.T) {
+	t.Parallel()
+	owner := apitest.NewServer(t).SignIn("owner@example.com")
+
+	item := addListItem(owner, createList(owner), "2 cans tomatoes")
+
+	assert.Equal(t, new("canned-tomatoes"), item.FoodID)
+}
+
 func TestCreateSwapLowersTotalByTheOptionsSaving(t *testing.T) {
 	t.Parallel()
 	owner := apitest.NewServer(t).SignIn("owner@example.com")

@@ -69,10 +69,7 @@ func (c content) withQuantity(value float64, unit quantity.Unit, region string) 
 
 func (c content) withProduct(productID string, product Product) content {
 	c.ProductID, c.FoodID = productID, product.FoodID
-	c.PackageQuantity, c.PackageUnit = 0, quantity.NoUnit
-	if product.PackageMassKg > 0 {
-		c.PackageQuantity, c.PackageUnit = roundQuantity(product.PackageMassKg*gramsPerKg), quantity.Gram
-	}
+	c.PackageQuantity, c.PackageUnit = product.PackageSize.Quantity, product.PackageSize.Unit
 	return c
 }
 

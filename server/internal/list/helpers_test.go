@@ -17,6 +17,7 @@ import (
 	"punnet/server/internal/catalog"
 	"punnet/server/internal/list"
 	"punnet/server/internal/platform/postgres/postgrestest"
+	"punnet/server/internal/quantity"
 )
 
 // In testdata/catalog, kg CO2e per kg is 30 for ground beef, 6 for ground chicken, 2 for rice and
@@ -64,8 +65,8 @@ func newFixture(t *testing.T) *fixture {
 	foods, err := catalog.LoadFS(os.DirFS("testdata/catalog"))
 	require.NoError(t, err)
 	products := fakeProducts{
-		"tofu-block": {Name: "Firm tofu", FoodID: "tofu", PackageMassKg: 0.4},
-		"beef-tray":  {Name: "Lean mince", FoodID: beef, PackageMassKg: 0.75},
+		"tofu-block": {Name: "Firm tofu", FoodID: "tofu", PackageSize: quantity.Size{Quantity: 400, Unit: quantity.Gram}},
+		"beef-tray":  {Name: "Lean mince", FoodID: beef, PackageSize: quantity.Size{Quantity: 750, Unit: quantity.Gram}},
 	}
 	f := &fixture{t: t, ctx: t.Context(), database: postgrestest.NewDatabase(t), clock: &fakeClock{now: startTime}}
 	f.service = list.NewService(f.database, f.clock, foods, products, discardNotifier{})

@@ -15,6 +15,10 @@ import (
 
 // CreateList creates a list that user owns. If user already created listID, it returns that list.
 func (s *Service) CreateList(ctx context.Context, user account.User, listID uuid.UUID, name string) (List, error) {
+	// GORM takes the nil UUID for an unsaved row.
+	if listID == uuid.Nil {
+		return List{}, ErrIDInUse
+	}
 	name, err := normalizeName(name, MaxListNameLength, ErrInvalidListName)
 	if err != nil {
 		return List{}, err

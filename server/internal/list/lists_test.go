@@ -4,6 +4,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -26,6 +27,14 @@ func TestCreateListRefusesAnotherUsersID(t *testing.T) {
 	f := newFixture(t)
 
 	_, err := f.service.CreateList(f.ctx, f.createUser(), f.listID, "Mine")
+
+	assert.ErrorIs(t, err, list.ErrIDInUse)
+}
+
+func TestCreateListRefusesNilID(t *testing.T) {
+	f := newFixture(t)
+
+	_, err := f.service.CreateList(f.ctx, f.owner, uuid.Nil, "Mine")
 
 	assert.ErrorIs(t, err, list.ErrIDInUse)
 }

@@ -16,6 +16,9 @@ import (
 // purchaseEditWindow is how long after the tap an edit or an uncheck still changes the purchase.
 const purchaseEditWindow = 24 * time.Hour
 
+// maxTapAge separates a late sync from a device whose clock was reset, whose purchase is dated now.
+const maxTapAge = 10 * 365 * 24 * time.Hour
+
 // SeenItem is an item as the shopper saw it. A zero field is absent.
 type SeenItem struct {
 	Name      string
@@ -48,6 +51,9 @@ func (m *mutation) setPurchased(item *itemRow, isPurchased bool, seen *SeenItem)
 		item.PurchaseID = new(uuid.New())
 	}
 	item.PurchasedAt, item.PurchasedBy = new(m.changedAt), buyerID
+	if m.now.Sub(m.changedAt) > maxTapAge {
+		item.PurchasedAt = new(m.now)
+	}
 	return m.savePurchase(item, bought)
 }
 

@@ -23,6 +23,14 @@ func TestCheckOffWritesPurchaseAtTimeOfTap(t *testing.T) {
 	assert.Equal(t, expected, f.findPurchases("(SELECT * FROM purchases WHERE user_id = ? AND purchased_at = ?)", f.partner.ID, startTime.Add(time.Minute)))
 }
 
+func TestCheckOffFromResetClockIsDatedNow(t *testing.T) {
+	f := newFixture(t)
+
+	item := f.updateItemAs(f.owner, f.addItem("rice"), list.ItemUpdate{Purchased: new(true)}, list.Write{ChangedAt: new(time.Unix(0, 0))})
+
+	assert.Equal(t, &startTime, item.PurchasedAt)
+}
+
 func TestConcurrentCheckOffsMakeOnePurchase(t *testing.T) {
 	f := newFixture(t)
 	key := f.addItem("ground beef 500 g")

@@ -15,6 +15,7 @@ import (
 	"punnet/server/internal/account"
 	"punnet/server/internal/catalog"
 	"punnet/server/internal/clock"
+	"punnet/server/internal/quantity"
 	"punnet/server/internal/ratelimit"
 )
 
@@ -31,8 +32,8 @@ type Product struct {
 	Name string
 	// FoodID is empty if the product maps to no catalog food.
 	FoodID string
-	// PackageMassKg is 0 if the package size is unknown.
-	PackageMassKg float64
+	// PackageSize is zero if unknown.
+	PackageSize quantity.Size
 }
 
 // ProductSource looks up the products that items and swaps refer to.
