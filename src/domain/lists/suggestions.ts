@@ -1,20 +1,12 @@
 import type { ItemSuggestion } from '@/api/generated';
 
-export type SuggestionIndex = { searchText: string; suggestion: ItemSuggestion }[];
+import { normalizeSearchText } from '../searchText';
 
-function normaliseText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/œ/g, 'oe')
-    .replace(/[\s'’-]+/g, ' ')
-    .trim();
-}
+export type SuggestionIndex = { searchText: string; suggestion: ItemSuggestion }[];
 
 export function indexSuggestions(suggestions: ItemSuggestion[]): SuggestionIndex {
   return suggestions.map((suggestion) => ({
-    searchText: normaliseText(suggestion.name),
+    searchText: normalizeSearchText(suggestion.name),
     suggestion,
   }));
 }
@@ -25,7 +17,7 @@ export function indexSuggestions(suggestions: ItemSuggestion[]): SuggestionIndex
  * Empty text gives the earlier items.
  */
 export function findSuggestions(index: SuggestionIndex, text: string, limit: number) {
-  const query = normaliseText(text);
+  const query = normalizeSearchText(text);
   const matches = index.filter(({ searchText }) => ` ${searchText}`.includes(` ${query}`));
   const earlierMatches = matches.filter(({ suggestion }) => suggestion.isEarlierItem);
   const prefixMatches = matches

@@ -11,6 +11,8 @@ export function useUpdateUser() {
   const services = useServices();
   const { queryClient, listSync } = useUserScope();
   return useMutation({
+    // Mutations in one scope run in order.
+    scope: { id: 'updateUser' },
     mutationFn: (body: UserUpdate) => callApi(updateCurrentUser({ body })),
     onSuccess: async (user) => {
       await saveSessionUser(services, user);
