@@ -93,9 +93,21 @@ func (p Plan) ListSteps(ingredients []variant.Ingredient) []Step {
 			// The tip of an ingredient that no step names goes on the first step.
 			index := max(0, slices.IndexFunc(steps, func(step Step) bool { return containsLine(step.Ingredients, ingredient) }))
 			steps[index].SwappedIngredients = append(steps[index].SwappedIngredients, ingredient)
+			steps[index].Timers = appendTipTimers(steps[index].Timers, ingredient.Swap.Tip)
 		}
 	}
 	return steps
+}
+
+// appendTipTimers adds the cooking time of a replacement, which may differ from the step's.
+func appendTipTimers(timers []Timer, tip string) []Timer {
+	timers = slices.Clone(timers)
+	for _, timer := range FindTimers(tip) {
+		if !slices.ContainsFunc(timers, func(other Timer) bool { return other.Seconds == timer.Seconds }) {
+			timers = append(timers, timer)
+		}
+	}
+	return timers
 }
 
 func containsLine(ingredients []variant.Ingredient, ingredient variant.Ingredient) bool {

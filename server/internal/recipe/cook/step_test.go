@@ -94,6 +94,12 @@ func TestListStepsPutsTipOfUnmentionedSwapOnFirstStep(t *testing.T) {
 	assert.Equal(t, []int{0}, listLineIndexes(steps[0].SwappedIngredients))
 }
 
+func TestListStepsAddsTimerOfSwapTip(t *testing.T) {
+	steps := listSteps("en-GB", variant.Best, []string{"500 g beef mince"}, "Cook the beef for 5 minutes.")
+
+	assert.Equal(t, []cook.Timer{{Seconds: 300, Label: "5 minutes"}, {Seconds: 1500, Label: "25 minutes"}}, steps[0].Timers)
+}
+
 func TestListStepsIllustratesTechnique(t *testing.T) {
 	steps := listSteps("en-GB", variant.Original, []string{"1 onion"}, "Simmer gently.", "Wait.")
 

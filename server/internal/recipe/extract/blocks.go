@@ -15,6 +15,8 @@ type block struct {
 	list *node
 	// isLink is true if all of the line's text is inside links.
 	isLink bool
+	// sharedDepth is the depth of the deepest element that holds both this line and the previous one.
+	sharedDepth int
 }
 
 const boldLevel = 7
@@ -33,6 +35,8 @@ type blockReader struct {
 	current block
 	text    strings.Builder
 	hasText bool
+	// depth is that of the element being read, and minDepth the lowest since the last text.
+	depth, minDepth int
 }
 
 func readBlocks(root *node) []block {
@@ -45,6 +49,7 @@ func readBlocks(root *node) []block {
 // readChildren gives the text below parent the properties of style. Inside a
 // compact item, nested block elements do not start a new line.
 func (r *blockReader) readChildren(parent *node, style block, isCompactItem bool) {
+	r.depth++
 	for _, child := range parent.children {
 		switch {
 		case child.tag == "":
@@ -61,6 +66,8 @@ func (r *blockReader) readChildren(parent *node, style block, isCompactItem bool
 			r.readChildren(child, inheritStyle(style, child), isCompactItem)
 		}
 	}
+	r.depth--
+	r.minDepth = min(r.minDepth, r.depth)
 }
 
 // checkCompactItem reports whether element is a list item or table row that
@@ -101,7 +108,9 @@ func (r *blockReader) appendText(text string, style block) {
 	}
 	if !r.hasText {
 		r.current, r.hasText = style, true
+		r.current.sharedDepth = r.minDepth
 	}
+	r.minDepth = r.depth
 	r.current.isLink = r.current.isLink && style.isLink
 	if style.headingLevel == 0 {
 		r.current.headingLevel = 0

@@ -70,19 +70,34 @@ func (d Draft) mentionsMost(names []string) bool {
 	return 2*mentionCount > len(sample)
 }
 
-// joinAmountBlocks joins an amount that has a line of its own to the name that follows it.
+// joinAmountBlocks joins an amount that has a line of its own to its name: the
+// neighbor that is closer in the tree, or the next line if they are equally close.
 func joinAmountBlocks(blocks []block) []block {
 	var joined []block
 	for index := 0; index < len(blocks); index++ {
-		current := blocks[index]
-		current.text = removePrefix(bullet, current.text)
-		if index+1 < len(blocks) && isBareAmount(current.text) && isBareName(blocks[index+1].text) {
-			index++
-			current.text, current.headingLevel = current.text+" "+blocks[index].text, blocks[index].headingLevel
+		current, next := blocks[index], block{}
+		if index+1 < len(blocks) {
+			next = blocks[index+1]
 		}
-		joined = append(joined, current)
+		current.text = removePrefix(bullet, current.text)
+		isAmount := isBareAmount(current.text)
+		switch {
+		case isAmount && index > 0 && current.sharedDepth > next.sharedDepth && isUnmeasuredName(joined[len(joined)-1], current):
+			joined[len(joined)-1].text += " " + current.text
+		case isAmount && isBareName(next.text):
+			current.text, current.headingLevel = current.text+" "+next.text, next.headingLevel
+			joined = append(joined, current)
+			index++
+		default:
+			joined = append(joined, current)
+		}
 	}
 	return joined
+}
+
+// isUnmeasuredName reports whether previous is a name that shares its own element with amount.
+func isUnmeasuredName(previous, amount block) bool {
+	return amount.sharedDepth > previous.sharedDepth && previous.headingLevel == 0 && isBareName(previous.text) && !hasAmount(previous.text)
 }
 
 func extractVisibleText(document *node) Draft {

@@ -108,6 +108,7 @@ func TestParsePageReadsPagesWithoutMarkup(t *testing.T) {
 	for name, page := range map[string]string{
 		"headings and lists":   soupSections,
 		"navigation, comments": `<nav><h2>Ingredients</h2><p>1 a<p>2 b<p>3 c</nav>` + soupSections + `<h2>Comments</h2><p>I made this for my family twice.`,
+		"unclosed navigation":  `<nav><a>Home</a><main>` + soupSections,
 		"site name in h1":      `<title>Leek soup - Example</title><h1><a>Example</a></h1>` + strings.ReplaceAll(soupSections, "h1", "h2"),
 		"bold and line breaks": `<h1>Leek soup</h1><p><b>Ingredients</b>:<br>2 leeks<br>1 l stock<p><b>Directions</b><br>1. Chop.<br>2. Boil.`,
 		"table":                `<h1>Leek soup</h1><h2>Zutaten</h2><table><tr><td>2<td>leeks</tr><tr><td>1 l<td>stock</table><h2>Zubereitung</h2><p>Chop.<p>Boil.`,
@@ -125,6 +126,12 @@ func TestParsePageKeepsSubheadingsOfIngredients(t *testing.T) {
 	page := `<h2>Ingredients</h2><h3>Dough</h3><ul><li>200 g flour</ul><h3>Filling</h3><ul><li>3 apples<li>Cinnamon</ul><h2>Method</h2><p>Bake.`
 
 	assert.Equal(t, []string{"Dough:", "200 g flour", "Filling:", "3 apples", "Cinnamon"}, parsePage(t, page).IngredientLines)
+}
+
+func TestParsePageJoinsAmountToNameBeforeIt(t *testing.T) {
+	page := `<h2>Ingredients</h2><div><p>flour</p><p>200 g</p></div><div><p>milk</p><p>1 l</p></div><div><p>salt</p></div><h2>Method</h2><p>Mix.`
+
+	assert.Equal(t, []string{"flour 200 g", "milk 1 l", "salt"}, parsePage(t, page).IngredientLines)
 }
 
 func TestParsePageFindsListWithoutHeading(t *testing.T) {

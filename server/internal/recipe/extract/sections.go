@@ -28,7 +28,7 @@ func findIngredients(blocks []block) span {
 		}
 		index = max(candidate.end, index+1)
 	}
-	if best.amountCount >= 2 {
+	if best.amountCount >= 2 || best.amountCount == 1 && best.end < len(blocks) && isStepsHeading(blocks[best.end].text) {
 		return best
 	}
 	best = span{}

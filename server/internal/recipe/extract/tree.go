@@ -51,10 +51,8 @@ func parseTree(page []byte) *node {
 			}
 		case html.StartTagToken, html.SelfClosingTagToken:
 			element := readElement(tokenizer)
-			if element.tag == parent.tag && siblingTags[element.tag] {
-				openElements = openElements[:len(openElements)-1]
-				parent = openElements[len(openElements)-1]
-			}
+			openElements = closeImpliedElements(openElements, element.tag)
+			parent = openElements[len(openElements)-1]
 			parent.children = append(parent.children, element)
 			if tokenType == html.StartTagToken && !voidTags[element.tag] && len(openElements) < maxTreeDepth {
 				openElements = append(openElements, element)
@@ -78,6 +76,18 @@ func readElement(tokenizer *html.Tokenizer) *node {
 		}
 	}
 	return element
+}
+
+// closeImpliedElements closes what a start tag ends, where the end tag is optional or forgotten.
+func closeImpliedElements(openElements []*node, startTag string) []*node {
+	switch {
+	case siblingTags[startTag] && openElements[len(openElements)-1].tag == startTag:
+		return openElements[:len(openElements)-1]
+	case startTag == "main":
+		return closeElement(openElements, "nav")
+	default:
+		return openElements
+	}
 }
 
 func closeElement(openElements []*node, tag string) []*node {

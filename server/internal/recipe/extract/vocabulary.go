@@ -17,9 +17,9 @@ const (
 		`fremgangsmåte|fremgangsmåde|gör så här|przygotowanie|postup|elkészítés|yapılışı|` +
 		`(?:способ |пошаговое )?приготовлени[ея]|пошаговый|εκτέλεση|εκτελεση|μέθοδος|作り方|做法`
 	endWords = `notes?|tips?|nutrition(?:al)?|comments?|reviews?|related|share|leave a|you (?:may|might)|more recipes|tags|` +
-		`video|print|did you|astuces?|conseils?|commentaires?|partager|kommentare`
+		`video|print|if you (?:make|enjoyed|like)|did you|astuces?|conseils?|commentaires?|partager|kommentare`
 	unitWords = `[kmcd]?[gl]|gr|oz|lbs?|c|t|tsp|tbsp?|cups?|teaspoons?|tablespoons?|grams?|ounces?|pounds?|pints?|quarts?|` +
-		`kilograms?|cm|cloves?|cuill\pL+|tasses?|cas|cac|el|tl|stück|sztuk\pL?|г|мл|шт|ст\. ?л|ч\. ?л|γρ|κ\.[σγ]|φλ`
+		`kilograms?|cm|cloves?|pinch(?:es)?|slices?|bunch(?:es)?|sprigs?|prisen?|szczypt\pL|cans?|pieces?|pincées?|gousses?|brins?|c\. ?à\.? ?[sc]|cuill\pL+|tasses?|cas|cac|el|tl|stück|sztuk\pL?|г|мл|шт|ст\. ?л|ч\. ?л|γρ|κ\.[σγ]|φλ`
 	amountPattern = `(?:\d|[¼-¾⅐-⅞])`
 	wordEnd       = `(?:$|[^\pL])`
 )
@@ -45,7 +45,7 @@ var (
 	measurement = regexp.MustCompile(`(?i)` + amountPattern + ` ?(?:` + unitWords + `)` + wordEnd)
 	bareAmount  = regexp.MustCompile(`(?i)^` + amountPattern + `(?:[ ,./⁄–-]{0,3}` + amountPattern + `)*(?: ?(?:` + unitWords + `)\.?)?$`)
 	bullet      = regexp.MustCompile(`^(?:[•·▪▢□☐◦●✓*–—«»+>-]+ ?|\[[ x]?\] ?)+`)
-	stepNumber  = regexp.MustCompile(`(?i)^(?:(?:step|[eé]tape|schritt|stap|paso|шаг) ?\d{1,2}\b ?[.):–-]? ?|\d{1,2} ?[.)](?: |$))`)
+	stepNumber  = regexp.MustCompile(`(?i)^(?:(?:step|[eé]tape|schritt|stap|paso|шаг) ?\d{1,2}\b ?[.):–-]? ?|\d{1,2}(?: ?[.)]|-)(?: |$))`)
 	// cookingVerb starts a sentence in the imperative. Words that also start ingredient names are left out.
 	cookingVerb = regexp.MustCompile(`(?i)^(?:add|bake|beat|blend|boil|bring|chop|combine|cook|cover|cut|drain|fold|fry|grease|heat|in a|let|melt|` +
 		`mix|peel|place|pour|preheat|put|remove|rinse|saut[eé]|season|serve|sift|simmer|soak|stir|toss|wash|whisk|` +
@@ -71,7 +71,7 @@ func isBareAmount(text string) bool {
 }
 
 func isBareName(text string) bool {
-	return !isBareAmount(text) && !isInstruction(text) && !isIngredientsHeading(text) && !isStepsHeading(text)
+	return text != "" && !isBareAmount(text) && !isInstruction(text) && !isIngredientsHeading(text) && !isStepsHeading(text)
 }
 
 // isMetadata reports whether text gives a yield or a time, or labels a control.

@@ -17,6 +17,8 @@ import (
 // maxReplaceableEggCount is the most eggs that a binder can replace; more than that carry the structure.
 const maxReplaceableEggCount = 3
 
+var animalTags = []catalog.Exclusion{catalog.ExclusionMeat, catalog.ExclusionFish, catalog.ExclusionDairy}
+
 //go:embed dishes.yaml
 var dishesYAML []byte
 
@@ -26,6 +28,8 @@ type dish struct {
 	Illustration string          `yaml:"illustration"`
 	Kind         catalog.Dish    `yaml:"kind"`
 	KeptGroups   []catalog.Group `yaml:"keep"`
+	// normalizedTitle is the title of the recipe that was classified.
+	normalizedTitle string
 }
 
 var loadDishes = sync.OnceValue(func() []dish {
@@ -68,6 +72,7 @@ func classifyDish(title string, steps []string) dish {
 			break
 		}
 	}
+	result.normalizedTitle = mainTitle
 	switch {
 	case result.Kind != catalog.DishBaking && slices.ContainsFunc(steps, shapingStep.MatchString):
 		result.Kind = catalog.DishPatty
@@ -88,5 +93,13 @@ func (d dish) allowsSwapping(ingredient Ingredient) bool {
 	if ingredient.Food.Group == catalog.GroupEgg {
 		return d.Kind == catalog.DishBaking && ingredient.Amount.Unit == quantity.NoUnit && ingredient.Amount.Quantity <= maxReplaceableEggCount
 	}
-	return true
+	// Fried rice needs its rice. Animal foods are swapped even if named, since that is where the saving is.
+	return ingredient.Food.ContainsAny(animalTags) || !d.isNamedAfter(ingredient)
+}
+
+func (d dish) isNamedAfter(ingredient Ingredient) bool {
+	const minWordLength = 3
+	return slices.ContainsFunc(strings.Fields(normalizePhrase(ingredient.Name)), func(word string) bool {
+		return len(word) >= minWordLength && strings.Contains(d.normalizedTitle, " "+word+" ")
+	})
 }

@@ -6,9 +6,11 @@
   keep: [egg]
 - words: [meringue, pavlova, macaron, mousse, custard, flan, crème brûlée, crème caramel, tiramisu, clafoutis, choux, éclair, panna cotta, ice cream, glace, curd]
   illustration: custard
+  kind: baking
   keep: [egg, butter_cream]
 - words: [cheesecake]
   illustration: shortcake
+  kind: baking
   keep: [egg, cheese]
 - words: [sponge, génoise, angel food, swiss roll]
   illustration: shortcake
@@ -59,6 +61,10 @@
 - words: [cake, gâteau, muffin, cupcake, banana bread, scone, crumble, cobbler]
   illustration: shortcake
   kind: baking
+- words: [apple pie, pumpkin pie, pecan pie, fruit tart, tarte tatin, tarte aux pommes, turnover, pudding, trifle]
+  illustration: pie
+  kind: baking
+  keep: [egg]
 - words: [pie, tart, tarte, tourte]
   illustration: pie
 - words: [pizza]
@@ -69,6 +75,7 @@
   illustration: steaming-bowl
 - words: [risotto, paella, pilaf, biryani]
   illustration: shallow-pan-of-food
+  keep: [grain_bread_pasta]
 - words: [sandwich, wrap, croque, panini]
   illustration: sandwich
 - words: [bread, focaccia, brioche, pain]

@@ -82,12 +82,14 @@ func readIngredients(foods *catalog.Catalog, lines []Line, userLocale locale.Loc
 	return ingredients
 }
 
+var leadingComment = regexp.MustCompile(`^\([^)]*\) *(\pL)`)
+
 var commentStart = regexp.MustCompile(`(?i)[,(;]| - | (?:to taste|to serve|as needed|for|plus|pour|à volonté|selon)\b`)
 
 // shortenName turns "onion, finely chopped" into "Onion". Where the part before
 // the comment does not name the food, as in "boneless, skinless chicken", it uses the food's name.
 func shortenName(foods *catalog.Catalog, estimate footprint.Estimate, userLocale locale.Locale) string {
-	name := estimate.Name
+	name := leadingComment.ReplaceAllString(estimate.Name, "$1")
 	if match := commentStart.FindStringIndex(name); match != nil && match[0] > 0 {
 		name = strings.TrimSpace(name[:match[0]])
 		if estimate.Food != nil && foods.Match(name, userLocale) != estimate.Food {

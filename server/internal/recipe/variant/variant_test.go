@@ -62,15 +62,17 @@ func TestSwapReplacesFoodOnEveryLine(t *testing.T) {
 
 func TestBestOffersNoSwapThatBreaksDish(t *testing.T) {
 	for name, testCase := range map[string]struct{ title, line, step, unexpectedFoodID string }{
-		"steak":           {"Steak with lentil stew", "2 beef steaks", "Simmer the sauce.", "dry-lentils"},
-		"burger":          {"Smash burgers", "500 g beef mince", "Fry.", "dry-lentils"},
-		"shaped in sauce": {"Gran’s supper", "500 g beef mince", "Shape into small balls and simmer.", "dry-lentils"},
-		"omelette":        {"Cheese omelette", "3 eggs", "Fry.", "ground-flaxseed"},
-		"French omelette": {"Omelette aux herbes", "3 œufs", "Cuire.", "ground-flaxseed"},
-		"sponge":          {"Victoria sponge cake", "3 eggs", "Bake.", "ground-flaxseed"},
-		"many eggs":       {"Almond cake", "6 eggs", "Bake.", "ground-flaxseed"},
-		"whipped whites":  {"Fluffy pancakes", "2 eggs", "Beat the whites to stiff peaks.", "ground-flaxseed"},
-		"whipped cream":   {"Trifle", "500 ml double cream", "Whip the cream.", "coconut-cream"},
+		"steak":            {"Steak with lentil stew", "2 beef steaks", "Simmer the sauce.", "dry-lentils"},
+		"burger":           {"Smash burgers", "500 g beef mince", "Fry.", "dry-lentils"},
+		"shaped in sauce":  {"Gran’s supper", "500 g beef mince", "Shape into small balls and simmer.", "dry-lentils"},
+		"omelette":         {"Cheese omelette", "3 eggs", "Fry.", "ground-flaxseed"},
+		"French omelette":  {"Omelette aux herbes", "3 œufs", "Cuire.", "ground-flaxseed"},
+		"sponge":           {"Victoria sponge cake", "3 eggs", "Bake.", "ground-flaxseed"},
+		"many eggs":        {"Almond cake", "6 eggs", "Bake.", "ground-flaxseed"},
+		"whipped whites":   {"Fluffy pancakes", "2 eggs", "Beat the whites to stiff peaks.", "ground-flaxseed"},
+		"named in title":   {"Pork fried rice", "300 g jasmine rice", "Fry.", "pearl-barley"},
+		"simmered dessert": {"Berry cheesecake", "100 g butter", "Simmer the berries.", "olive-oil"},
+		"whipped cream":    {"Trifle", "500 ml double cream", "Whip the cream.", "coconut-cream"},
 	} {
 		t.Run(name, func(t *testing.T) {
 			input := newInput(testCase.title, testCase.line)
