@@ -48,6 +48,9 @@ func TestEstimateTextConvertsAmountToMass(t *testing.T) {
 		{"en-US", "2 cans chickpeas", 0.8},
 		{"en-US", "2 (8 ounce) cans chickpeas", 0.454},
 		{"en-US", "can of chickpeas", 0.4},
+		{"en-US", "4 (5 ounce) salmon fillets", 0.567},
+		{"en-US", "2 chicken breasts 400 g", 0.4},
+		{"en-US", "16 whole (227 grams) graham crackers", 0.227},
 	} {
 		t.Run(testCase.tag+" "+testCase.text, func(t *testing.T) {
 			figures := estimateItem(testCase.tag, testCase.text).Figures

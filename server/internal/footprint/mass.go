@@ -45,13 +45,29 @@ func getGrams(food *catalog.Food, amount quantity.Amount, region string) (float6
 		if milliliters, isVolume := size.GetMilliliters(region); isVolume {
 			return milliliters * getDensity(food), true
 		}
-		return size.GetGrams()
+		grams, _ := size.GetGrams()
+		if isSizeOfAllPieces(food, amount) {
+			return grams / amount.Quantity, true
+		}
+		return grams, true
 	}
 	if amount.IsZero() {
 		return 0, false
 	}
 	unitGrams := getUnitGrams(food, amount.Unit)
 	return amount.GetCount() * unitGrams, unitGrams > 0
+}
+
+// isSizeOfAllPieces reports whether the package size is the mass of all pieces
+// together, as in "2 chicken breasts 400 g", judged by the food's piece mass.
+func isSizeOfAllPieces(food *catalog.Food, amount quantity.Amount) bool {
+	const maxPieceRatio = 1.5
+	sizeGrams, isMass := amount.PackageSize.GetGrams()
+	if !isMass || amount.Unit != quantity.NoUnit || amount.Quantity < 2 {
+		return false
+	}
+	maxPieceGrams := maxPieceRatio * food.PieceGrams
+	return sizeGrams > maxPieceGrams && sizeGrams/amount.Quantity <= maxPieceGrams
 }
 
 // getUnitGrams returns the mass of one unit of food, or 0 if it is unknown.

@@ -296,7 +296,7 @@
   fr: [Poulet haché, haché de volaille]
   family: ground-poultry
   aisle: meat_fish
-  illustration: cut-of-meat
+  illustration: poultry-leg
   contains: [meat]
   agribalyse: {code: '28927', agriculture: 3.754, processing: 1.088, packaging: 0.4011, transport: 0.2893, retail: 0.04056}
   density: 0.95
@@ -310,7 +310,7 @@
   fr: [Dinde hachée, dindon haché]
   family: ground-poultry
   aisle: meat_fish
-  illustration: cut-of-meat
+  illustration: poultry-leg
   contains: [meat]
   agribalyse: {code: '28927', agriculture: 3.754, processing: 1.088, packaging: 0.4011, transport: 0.2893, retail: 0.04056}
   density: 0.95
