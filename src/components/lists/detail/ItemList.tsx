@@ -112,7 +112,7 @@ export function ItemList({
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       // Not keyboardDismissMode, so that only a drag, and no scroll to a new item, hides the keyboard.
-      onScrollBeginDrag={Keyboard.dismiss}
+      onScrollBeginDrag={() => Keyboard.dismiss()}
     />
   );
 }
