@@ -5,7 +5,15 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode, type RefObject } from 'react';
+import {
+  use,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -15,7 +23,7 @@ import { createThemedStyles, motion, radii, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
-import { SheetOpeningContext, useSnackbar } from './overlayContexts';
+import { SheetCountContext, SheetOpeningContext, useSnackbar } from './overlayContexts';
 import { Text } from './Text';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -68,6 +76,7 @@ function PresentedSheet({
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       enableBlurKeyboardOnGesture
       animationConfigs={motion.sheetSpring}
+      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -91,12 +100,17 @@ function PresentedSheet({
 
 function usePresentation(modalRef: RefObject<BottomSheetModal | null>): void {
   const { dismissSnackbar } = useSnackbar();
+  const changeSheetCount = use(SheetCountContext);
   useEffect(() => {
+    changeSheetCount(1);
     dismissSnackbar();
     Keyboard.dismiss();
     modalRef.current?.present();
-    return () => Keyboard.dismiss();
-  }, [dismissSnackbar, modalRef]);
+    return () => {
+      changeSheetCount(-1);
+      Keyboard.dismiss();
+    };
+  }, [changeSheetCount, dismissSnackbar, modalRef]);
 }
 
 function useAndroidBackButton(onPress: () => void): void {
@@ -170,6 +184,16 @@ function SheetContent({
   );
 }
 
+/** A sibling of the screen, which is what makes VoiceOver ignore the screen. */
+function ModalContainer({ children }: { children?: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
+}
+
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   const styles = useStyles();
   return (
@@ -197,6 +221,7 @@ function Handle(): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.scrim },
   background: {
     pointerEvents: 'none',

@@ -1,7 +1,8 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useReducer, useState, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 
-import { SnackbarContext } from './overlayContexts';
+import { SheetCountContext, SnackbarContext } from './overlayContexts';
 import { Snackbar, type SnackbarContent } from './Snackbar';
 
 /** Hosts sheets and the snackbar. Their content sees only the providers above this one. */
@@ -11,9 +12,21 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
     () => ({ showSnackbar: setContent, dismissSnackbar: () => setContent(null) }),
     [],
   );
+  const [sheetCount, changeSheetCount] = useReducer(
+    (count: number, change: number) => count + change,
+    0,
+  );
+  // Android has no modal view for screen readers, so the screen under a sheet is hidden instead.
+  const isScreenHidden = Platform.OS === 'android' && sheetCount > 0;
   return (
     <SnackbarContext value={controls}>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <SheetCountContext value={changeSheetCount}>
+        <BottomSheetModalProvider>
+          <View collapsable={false} aria-hidden={isScreenHidden} style={{ flex: 1 }}>
+            {children}
+          </View>
+        </BottomSheetModalProvider>
+      </SheetCountContext>
       {content && <Snackbar content={content} onDismiss={controls.dismissSnackbar} />}
     </SnackbarContext>
   );

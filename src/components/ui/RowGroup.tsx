@@ -35,6 +35,14 @@ export function GroupedRow({
     >
       {children}
       {!isFirst && <View style={[styles.divider, { left: dividerInset }]} />}
+      {/* An overlay, so that the first and last rows are as tall as the others. */}
+      <View
+        style={[
+          styles.outline,
+          isFirst && [styles.first, styles.topEdge],
+          isLast && [styles.last, styles.bottomEdge],
+        ]}
+      />
     </View>
   );
 }
@@ -63,18 +71,19 @@ export function RowGroup({ dividerInset, children }: RowGroupProps): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
+  row: { overflow: 'hidden', paddingHorizontal: 1 },
+  first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  outline: {
+    position: 'absolute',
+    inset: 0,
+    pointerEvents: 'none',
     borderColor: colors.borderSubtle,
     borderLeftWidth: 1,
     borderRightWidth: 1,
-    overflow: 'hidden',
   },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  last: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
+  topEdge: { borderTopWidth: 1 },
+  bottomEdge: { borderBottomWidth: 1 },
   divider: {
     position: 'absolute',
     top: 0,

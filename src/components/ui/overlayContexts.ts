@@ -18,3 +18,6 @@ export function useSnackbar(): SnackbarControls {
 
 /** True inside a sheet that is still sliding in. */
 export const SheetOpeningContext = createContext(false);
+
+/** Adds its argument, 1 or -1, to the number of open sheets. */
+export const SheetCountContext = createContext<(change: number) => void>(() => {});

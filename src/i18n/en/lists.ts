@@ -116,7 +116,7 @@ export const lists = {
     analyse: 'Analyse',
     analysing: 'Analysing…',
     introTitle: 'What’s its footprint?',
-    introMessage: 'See its Eco Score and a few easy swaps.',
+    introMessage: 'See its Eco Score and easy swaps.',
     stale: 'List changed since this report',
     driving: 'Like driving {{distance}}',
     coverage_one: '{{estimatedCount}} of {{count}} item estimated',

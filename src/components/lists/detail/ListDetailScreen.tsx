@@ -101,25 +101,27 @@ function ListDetail({ list, isOffline }: { list: ListView; isOffline: boolean })
   );
 
   return (
-    <Screen
-      header={header}
-      footer={<AddItemBar list={list} addedItemIds={addedItemIds} onAdd={addItems} />}
-      isScrollable={list.items.length === 0}
-    >
-      {list.items.length === 0 ? (
-        <>
-          {summary}
-          <EmptyList onAdd={addItems} />
-        </>
-      ) : (
-        <ItemList
-          list={list}
-          summary={summary}
-          revealedItemId={addedItemIds.length === 1 ? addedItemIds[0] : undefined}
-          onOpenItem={openItem}
-          onClearPurchased={itemActions.clearPurchased}
-        />
-      )}
+    <>
+      <Screen
+        header={header}
+        footer={<AddItemBar list={list} addedItemIds={addedItemIds} onAdd={addItems} />}
+        isScrollable={list.items.length === 0}
+      >
+        {list.items.length === 0 ? (
+          <>
+            {summary}
+            <EmptyList onAdd={addItems} />
+          </>
+        ) : (
+          <ItemList
+            list={list}
+            summary={summary}
+            revealedItemId={addedItemIds.length === 1 ? addedItemIds[0] : undefined}
+            onOpenItem={openItem}
+            onClearPurchased={itemActions.clearPurchased}
+          />
+        )}
+      </Screen>
       {openedItem && (
         <ItemSheet
           key={openedItem.id}
@@ -142,6 +144,6 @@ function ListDetail({ list, isOffline }: { list: ListView; isOffline: boolean })
         <DetailMenu list={list} onClose={closeSheet} onRemoved={returnToLists} />
       )}
       <ShareSheet listId={list.id} isOpen={sheet?.type === 'share'} onClose={closeSheet} />
-    </Screen>
+    </>
   );
 }

@@ -53,42 +53,44 @@ export function ListsScreen(): ReactNode {
   }
 
   return (
-    <Screen header={<TitleBar title={t('common.tabs.lists')} />} isScrollable={!hasLists}>
-      {hasLists && (
-        <ListCards
-          lists={lists}
-          header={<Toolbar {...entryActions} />}
-          onRefresh={refresh}
-          onOpenMenu={(listId) => setSheet({ type: 'menu', listId })}
-        />
-      )}
-      {status !== 'ready' && <Toolbar {...entryActions} />}
-      {status === 'loading' && <ListsSkeleton />}
-      {status === 'error' && <ErrorState error={error} onRetry={refresh} />}
-      {status === 'ready' && !hasLists && (
-        <>
-          <OfflineBanner />
-          <EmptyState
-            art={<PunnetArt height={Math.min(260, height * 0.3)} />}
-            title={t('lists.empty.title')}
-            message={t('lists.empty.message')}
-          >
-            <Button icon="add" label={t('lists.newList')} onPress={entryActions.onCreate} />
-            <Button
-              variant="secondary"
-              icon="people-outline"
-              label={t('lists.joinList')}
-              onPress={entryActions.onJoin}
-            />
-          </EmptyState>
-        </>
-      )}
+    <>
+      <Screen header={<TitleBar title={t('common.tabs.lists')} />} isScrollable={!hasLists}>
+        {hasLists && (
+          <ListCards
+            lists={lists}
+            header={<Toolbar {...entryActions} />}
+            onRefresh={refresh}
+            onOpenMenu={(listId) => setSheet({ type: 'menu', listId })}
+          />
+        )}
+        {status !== 'ready' && <Toolbar {...entryActions} />}
+        {status === 'loading' && <ListsSkeleton />}
+        {status === 'error' && <ErrorState error={error} onRetry={refresh} />}
+        {status === 'ready' && !hasLists && (
+          <>
+            <OfflineBanner />
+            <EmptyState
+              art={<PunnetArt height={Math.min(260, height * 0.3)} />}
+              title={t('lists.empty.title')}
+              message={t('lists.empty.message')}
+            >
+              <Button icon="add" label={t('lists.newList')} onPress={entryActions.onCreate} />
+              <Button
+                variant="secondary"
+                icon="people-outline"
+                label={t('lists.joinList')}
+                onPress={entryActions.onJoin}
+              />
+            </EmptyState>
+          </>
+        )}
+      </Screen>
       {sheet?.type === 'create' && (
         <ListNameSheet onSubmit={createAndOpenList} onClose={closeSheet} />
       )}
       {menuList && <ListMenu list={menuList} onClose={closeSheet} onRemoved={closeSheet} />}
       <JoinSheet isOpen={sheet?.type === 'join'} onClose={closeSheet} />
-    </Screen>
+    </>
   );
 }
 
