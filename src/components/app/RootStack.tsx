@@ -26,6 +26,10 @@ const SIGNED_IN_ROUTES = [
   'settings/region',
   'settings/never-suggest',
   'settings/credits',
+  'swaps',
+  'purchases',
+
+  'settings',
   'how-we-estimate',
 ];
 

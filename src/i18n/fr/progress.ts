@@ -1,4 +1,118 @@
 import type { progress as english } from '../en/progress';
 import type { Translation } from '../translation';
 
-export const progress: Translation<typeof english> = {};
+export const progress: Translation<typeof english> = {
+  filter: {
+    scopeLabel: 'Achats à afficher',
+    scopes: { me: 'Moi', household: 'Foyer' },
+    periodLabel: 'Période',
+    periods: { '30': '30 derniers jours', '90': '90 derniers jours', all: 'Depuis le début' },
+    shortPeriods: { '30': '30 j', '90': '90 j', all: 'Tout' },
+  },
+  offline: 'Voici vos derniers chiffres enregistrés.',
+  seeAll: 'Tout voir',
+  showMore: 'Voir plus',
+  showLess: 'Voir moins',
+  onAverage: 'En moyenne',
+  totalFootprint: 'Empreinte totale',
+  howWeEstimate: 'Notre méthode',
+  unestimated_one: '{{count}} achat n’a pas d’estimation et n’est pas compté.',
+  unestimated_other: '{{count}} achats n’ont pas d’estimation et ne sont pas comptés.',
+  coverage: 'Ces chiffres portent sur les courses cochées, pas sur toute votre alimentation.',
+  people: { you: 'Vous', unnamed: 'Membre de la liste', deleted: 'Ancien membre' },
+  series: { footprint: 'Empreinte', avoided: 'Évité' },
+  avoided: {
+    title: 'CO₂e évité',
+    driving: 'Soit {{distance}} de voiture en moins',
+    none: 'Chaque échange acheté le fait grandir',
+  },
+  chart: {
+    titles: { week: 'kg CO₂e/semaine', month: 'kg CO₂e/mois' },
+    now: 'En cours',
+    hint: 'Touchez une barre pour voir ses chiffres',
+    values: '{{footprint}}, évité : {{avoided}}',
+    noPurchases: 'Aucun achat',
+    trends: {
+      down: '{{percent}} de moins que les {{days}} jours d’avant',
+      steady: 'Autant que les {{days}} jours d’avant',
+      up: '{{percent}} de plus que les {{days}} jours d’avant',
+    },
+  },
+  swaps: {
+    title: 'Échanges',
+    recent: 'Échanges récents',
+    seeAll: 'Voir tous les échanges',
+    insteadOf: 'Remplace : {{name}}',
+    swappedBy: 'Échangé par {{name}}',
+    swappedByYou: 'Échangé par vous',
+    emptyTitle: 'Aucun échange sur cette période',
+    emptyMessage:
+      'Touchez un article d’une liste pour l’échanger. Il figurera ici une fois acheté.',
+    pending: 'En attente d’achat',
+    pendingNote_one: 'Cet échange comptera une fois l’article coché.',
+    pendingNote_other: 'Ces {{count}} échanges compteront une fois les articles cochés.',
+  },
+  household: {
+    title: 'Votre foyer',
+    total: 'Ensemble, vous avez évité {{avoided}}',
+    memberFootprint_one: '{{count}} achat · {{footprint}}',
+    memberFootprint_other: '{{count}} achats · {{footprint}}',
+    memberAvoided: 'en moins',
+    inviteTitle: 'Vous faites les courses à plusieurs ?',
+    inviteMessage:
+      'Ouvrez une liste, touchez Partager et envoyez le code. Tout ce que vous y cochez s’additionne ici.',
+    inviteAction: 'Choisir une liste à partager',
+  },
+  suggestions: {
+    title: 'À essayer ensuite',
+    perMonth: 'par mois',
+    rate_one: '{{count}} achat, {{footprint}}',
+    rate_other: '{{count}} achats, {{footprint}}',
+    openGuide: 'Lire le guide',
+  },
+  comparison: {
+    title: 'Depuis les {{days}} jours précédents',
+    rowLabel: '{{label}} : {{previous}} avant, {{current}} maintenant',
+  },
+  groups: { title: 'Empreinte par famille' },
+  grades: {
+    title: 'Achats par éco-score',
+    columnLabel_one: 'Éco-score {{grade}} : {{count}} achat',
+    columnLabel_other: 'Éco-score {{grade}} : {{count}} achats',
+    average: 'Votre moyenne est {{grade}}.',
+    lightShare: '{{percent}} des achats sont notés A ou B.',
+  },
+  start: {
+    title: 'Pour commencer',
+    write: { title: 'Écrivez une liste', message: 'Chaque article ajouté reçoit un éco-score.' },
+    swap: {
+      title: 'Essayez un échange',
+      message: 'Touchez un article pour voir des options plus légères.',
+    },
+    check: {
+      title: 'Cochez vos achats',
+      message: 'Vos achats et le CO₂e évité s’additionnent ici.',
+    },
+    action: 'Voir mes listes',
+  },
+  emptyPeriod: {
+    title: 'Aucun achat sur cette période',
+    message: 'Vos achats et vos échanges plus anciens sont toujours là.',
+    action: 'Tout afficher',
+  },
+  history: {
+    title: 'Historique des achats',
+    purchaseCount_one: '{{count}} achat sur cette période',
+    purchaseCount_other: '{{count}} achats sur cette période',
+    emptyMessage: 'Les articles cochés sur une liste apparaissent ici.',
+    export: 'Exporter en CSV',
+    swapped: 'Échangé',
+    avoided: 'L’échange a évité {{avoided}}',
+    notEstimated: 'Cet article n’a pas d’estimation : il ne compte pas dans vos chiffres.',
+    remove: 'Retirer cet achat',
+    removeHint:
+      'Coché par erreur ? Une fois retiré, il ne compte plus, et il est décoché s’il figure encore sur une liste.',
+    buyerOnly: 'Seule la personne qui a fait cet achat peut le retirer.',
+    removed: 'Achat retiré',
+  },
+};
