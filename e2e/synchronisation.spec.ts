@@ -142,7 +142,10 @@ test('a list that is created, filled, edited and checked offline arrives once', 
   await page.getByRole('button', { name: 'Edit item' }).click();
   await page.getByRole('textbox', { name: 'Quantity' }).fill('4');
   await page.getByRole('button', { name: 'Save' }).click();
-  await page.getByRole('button', { name: 'Close' }).click();
+  await page
+    .getByRole('dialog', { name: '3 leeks' })
+    .getByRole('button', { name: 'Close' })
+    .click();
   await getCheckbox(page, '3 leeks').click();
 
   await page.context().setOffline(false);
