@@ -22,14 +22,13 @@ const SIGNED_IN_ROUTES = [
 
   'recipe/[id]',
 
+  'swaps',
+  'purchases',
+
   'settings/index',
   'settings/region',
   'settings/never-suggest',
   'settings/credits',
-  'swaps',
-  'purchases',
-
-  'settings',
   'how-we-estimate',
 ];
 
