@@ -14,7 +14,7 @@ const IMAGE_SIZE = 320;
 
 function findDataIllustrations(): string[] {
   return readdirSync(DATA_DIRECTORY, { recursive: true, encoding: 'utf8' })
-    .filter((file) => file.endsWith('.yaml'))
+    .filter((file) => file.endsWith('.yaml') && !file.split(path.sep).includes('testdata'))
     .map((file) => readFileSync(path.join(DATA_DIRECTORY, file), 'utf8'))
     .flatMap((text) => [...text.matchAll(/\billustration: +['"]?([a-z0-9-]+)/g)])
     .flatMap((match) => match[1] ?? []);

@@ -4,3 +4,4 @@ export { createThemedStyles, ThemeProvider, useTheme, type ThemePreference } fro
 export { fontFamilies, typography, type TextVariant } from './typography';
 export { useAppFonts } from './useAppFonts';
 export { getIllustration } from './illustrations';
+export { useIsLargeText } from './useIsLargeText';

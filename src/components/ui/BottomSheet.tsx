@@ -27,6 +27,7 @@ import { SheetCountContext, SheetOpeningContext, useSnackbar } from './overlayCo
 import { Text } from './Text';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const LONG_TITLE_LENGTH = 28;
 
 interface BottomSheetProps {
   isOpen?: boolean;
@@ -149,7 +150,11 @@ function SheetContent({
           <Row gap={spacing.md}>
             {leading}
             <Column isFlexible gap={2} style={!leading && styles.title}>
-              <Text role="heading" variant="heading" numberOfLines={3}>
+              <Text
+                role="heading"
+                variant={title.length > LONG_TITLE_LENGTH ? 'subheading' : 'heading'}
+                numberOfLines={4}
+              >
                 {title}
               </Text>
               {subtitle ? (

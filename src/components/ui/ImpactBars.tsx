@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormat } from '@/hooks/useFormat';
-import { spacing, useTheme } from '@/theme';
+import { spacing, useIsLargeText, useTheme } from '@/theme';
 
 import { Column, Row } from './layout';
 import { ProgressBar } from './ProgressBar';
@@ -74,7 +74,9 @@ function ImpactRow({ impact, hasBar, hasNote }: ImpactRowProps): ReactNode {
   const { formatPercent } = useFormat();
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const color = IMPACT_COLORS[impact.category];
+  const bar = hasBar && <ProgressBar share={impact.share} color={color} />;
   return (
     <View accessible testID="impact-bar">
       <Row>
@@ -86,11 +88,12 @@ function ImpactRow({ impact, hasBar, hasNote }: ImpactRowProps): ReactNode {
         >
           {t(`common.impacts.${impact.category}`)}
         </Text>
-        <Column isFlexible>{hasBar && <ProgressBar share={impact.share} color={color} />}</Column>
+        <Column isFlexible>{!isLargeText && bar}</Column>
         <Text variant="small" weight="semibold" align="right" style={styles.percent}>
           {formatPercent(impact.share)}
         </Text>
       </Row>
+      {isLargeText && bar}
       {hasNote && (
         <Text variant="micro" color="textMuted" style={!hasBar && styles.keyedNote}>
           {impact.note}

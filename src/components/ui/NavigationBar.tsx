@@ -41,7 +41,13 @@ export function NavigationBar({
       />
       <Row isFlexible style={styles.title}>
         {title ? (
-          <Text role="heading" variant="subheading" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="subheading"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.8}
+          >
             {title}
           </Text>
         ) : null}

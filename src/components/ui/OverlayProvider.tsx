@@ -2,12 +2,13 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useMemo, useReducer, useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
-import { SheetCountContext, SnackbarContext } from './overlayContexts';
+import { ActionBarHeightContext, SheetCountContext, SnackbarContext } from './overlayContexts';
 import { Snackbar, type SnackbarContent } from './Snackbar';
 
 /** Hosts sheets and the snackbar. Their content sees only the providers above this one. */
 export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
   const [content, setContent] = useState<SnackbarContent | null>(null);
+  const [actionBarHeight, setActionBarHeight] = useState(0);
   const controls = useMemo(
     () => ({ showSnackbar: setContent, dismissSnackbar: () => setContent(null) }),
     [],
@@ -23,11 +24,17 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
       <SheetCountContext value={changeSheetCount}>
         <BottomSheetModalProvider>
           <View collapsable={false} aria-hidden={isScreenHidden} style={{ flex: 1 }}>
-            {children}
+            <ActionBarHeightContext value={setActionBarHeight}>{children}</ActionBarHeightContext>
           </View>
         </BottomSheetModalProvider>
       </SheetCountContext>
-      {content && <Snackbar content={content} onDismiss={controls.dismissSnackbar} />}
+      {content && (
+        <Snackbar
+          content={content}
+          actionBarHeight={actionBarHeight}
+          onDismiss={controls.dismissSnackbar}
+        />
+      )}
     </SnackbarContext>
   );
 }

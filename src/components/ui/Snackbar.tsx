@@ -11,8 +11,8 @@ import { Text } from './Text';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 7000;
-/** Clears a tab bar or an action bar. */
-const BOTTOM_OFFSET = 86;
+/** Clears the tab bar, or a sheet's footer. */
+const MIN_BAR_HEIGHT = 78;
 
 export interface SnackbarContent {
   message: string;
@@ -22,14 +22,19 @@ export interface SnackbarContent {
 
 interface SnackbarProps {
   content: SnackbarContent;
+  actionBarHeight: number;
   onDismiss: () => void;
 }
 
-export function Snackbar({ content, onDismiss }: SnackbarProps): ReactNode {
+export function Snackbar({ content, actionBarHeight, onDismiss }: SnackbarProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const { message, actionLabel, onAction } = content;
+  const bottom =
+    Math.max(keyboardHeight, insets.bottom) +
+    Math.max(actionBarHeight, MIN_BAR_HEIGHT) +
+    spacing.sm;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(content.message);
@@ -46,10 +51,7 @@ export function Snackbar({ content, onDismiss }: SnackbarProps): ReactNode {
   }
 
   return (
-    <FadeIn
-      testID="snackbar"
-      style={[styles.snackbar, { bottom: Math.max(keyboardHeight, insets.bottom) + BOTTOM_OFFSET }]}
-    >
+    <FadeIn testID="snackbar" style={[styles.snackbar, { bottom }]}>
       <Text variant="small" weight="medium" color="onHero" style={styles.message}>
         {message}
       </Text>

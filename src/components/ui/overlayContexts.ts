@@ -21,3 +21,6 @@ export const SheetOpeningContext = createContext(false);
 
 /** Adds its argument, 1 or -1, to the number of open sheets. */
 export const SheetCountContext = createContext<(change: number) => void>(() => {});
+
+/** Receives the height of the action bar without its bottom inset, which the snackbar must clear. */
+export const ActionBarHeightContext = createContext<(height: number) => void>(() => {});

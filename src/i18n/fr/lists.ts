@@ -110,10 +110,10 @@ export const lists: Translation<typeof english> = {
   },
   row: {
     about: '≈ {{amount}}',
-    seeSwaps: 'Alternatives',
-    saves: '{{saving}} en moins',
-    boughtByYou: 'Pris par vous',
-    boughtBy: 'Pris par {{name}}',
+    seeSwaps: 'Échanger',
+    saves: '−{{saving}}',
+    boughtByYou: 'Par vous',
+    boughtBy: 'Par {{name}}',
     checked: 'Dans le panier : {{name}}',
   },
   report: {
@@ -129,8 +129,8 @@ export const lists: Translation<typeof english> = {
     noEstimateTitle: 'Rien à estimer pour l’instant.',
     noEstimateMessage:
       'Nous n’avons pas de chiffres pour ces articles. Touchez-en un pour choisir son aliment.',
-    swapsSave_one: '{{count}} échange évite {{saving}}',
-    swapsSave_other: '{{count}} échanges évitent {{saving}}',
+    swapsSave_one: '{{count}} échange : −{{saving}}',
+    swapsSave_other: '{{count}} échanges : −{{saving}}',
   },
   item: {
     addedByYou: 'Ajouté par vous',
@@ -168,7 +168,7 @@ export const lists: Translation<typeof english> = {
     actionLabel: 'Échanger contre {{name}}',
     closest: 'Le plus proche',
     biggest: 'Meilleur gain',
-    reduction: '{{percent}} de moins',
+    reduction: '−{{percent}}',
     showMore_one: '{{count}} autre option',
     showMore_other: '{{count}} autres options',
     hide: 'Pas pour nous',

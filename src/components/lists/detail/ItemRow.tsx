@@ -20,7 +20,7 @@ import type { ItemView } from '@/domain/lists/views';
 import { useDeleteItem } from '@/hooks/listDetail/useItemActions';
 import { useAmountLabel } from '@/hooks/listDetail/useItemLabels';
 import { useFormat } from '@/hooks/useFormat';
-import { sizes, spacing } from '@/theme';
+import { sizes, spacing, useIsLargeText } from '@/theme';
 
 interface ItemRowProps {
   item: ItemView;
@@ -39,6 +39,7 @@ export const ItemRow = memo(function ItemRow({
   ...detailProps
 }: ItemRowProps): ReactNode {
   const { item } = detailProps;
+  const isLargeText = useIsLargeText();
   const deleteItem = useDeleteItem();
   return (
     <SwipeToDelete onDelete={() => deleteItem(item)}>
@@ -54,7 +55,7 @@ export const ItemRow = memo(function ItemRow({
           style={({ pressed }) => [styles.body, pressed && styles.pressed]}
         >
           <FoodTile illustration={item.illustration} transitionKey={item.id} />
-          <Column isFlexible>
+          <Column isFlexible align="flex-start">
             <Text
               weight="semibold"
               color={item.purchased ? 'textMuted' : 'textPrimary'}
@@ -64,8 +65,9 @@ export const ItemRow = memo(function ItemRow({
               {formatName(item.name)}
             </Text>
             <Details {...detailProps} />
+            {isLargeText && <Footprint item={item} />}
           </Column>
-          <Footprint item={item} />
+          {!isLargeText && <Footprint item={item} />}
         </Pressable>
       </Row>
     </SwipeToDelete>
@@ -92,10 +94,10 @@ function Details({
   const facts = [getAmountLabel(item), buyerLabel].filter(Boolean).join(' · ');
   const hint = getHint();
   return (
-    <Row isWrapping gap={0}>
+    <Row isWrapping gap={0} style={styles.details}>
       {facts ? (
         <Text variant="small" color="textMuted">
-          {hint && !isDuplicate ? `${facts} · ` : `${facts} `}
+          {facts}
         </Text>
       ) : null}
       {hint ? (
@@ -136,6 +138,7 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
     paddingRight: 14,
   },
+  details: { alignSelf: 'stretch', columnGap: 6 },
   pressed: { opacity: 0.6 },
   purchasedName: { textDecorationLine: 'line-through' },
 });

@@ -126,7 +126,7 @@ function ImpactItem({ item, share }: { item: ReportItem; share: number }): React
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: 10 },
-  itemName: { width: '33%' },
+  itemName: { width: '40%' },
   itemTotal: { minWidth: 52, flexShrink: 0 },
   footnotes: { columnGap: spacing.sm, rowGap: 2 },
   swapButton: {

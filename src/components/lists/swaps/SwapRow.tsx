@@ -16,7 +16,7 @@ import type { PlannedSwap } from '@/domain/lists/swapPlan';
 import { useAmountLabel } from '@/hooks/listDetail/useItemLabels';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/services/context';
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 
 interface SwapRowProps {
   swap: PlannedSwap;
@@ -28,6 +28,7 @@ export function SwapRow({ swap: { item, option }, isSelected, onChange }: SwapRo
   const { t } = useTranslation();
   const { formatKg } = useFormat();
   const { haptics } = useServices();
+  const isLargeText = useIsLargeText();
   const getAmountLabel = useAmountLabel();
 
   function toggleSelected(): void {
@@ -43,11 +44,13 @@ export function SwapRow({ swap: { item, option }, isSelected, onChange }: SwapRo
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <CheckMark isChecked={isSelected} />
-      <Row gap={3}>
-        <Illustration name={item.illustration} size={24} />
-        <Icon name="arrow-forward" size={13} color="textMuted" />
-        <FoodTile illustration={option.illustration} size={42} />
-      </Row>
+      {!isLargeText && (
+        <Row gap={3}>
+          <Illustration name={item.illustration} size={24} />
+          <Icon name="arrow-forward" size={13} color="textMuted" />
+          <FoodTile illustration={option.illustration} size={42} />
+        </Row>
+      )}
       <Column isFlexible>
         <Text weight="semibold">{option.name}</Text>
         <Text variant="small" color="textMuted">
