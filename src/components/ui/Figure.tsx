@@ -32,7 +32,7 @@ export function Figure({
   const { t } = useTranslation();
   const { formatCo2Value } = useFormat();
   return (
-    <Row accessible isWrapping align="baseline" gap={0} style={{ columnGap: 6 }}>
+    <Row accessible isWrapping align="baseline" gap={6} rowGap={0}>
       <AnimatedNumber
         value={value}
         format={format ?? formatCo2Value}

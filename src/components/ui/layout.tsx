@@ -35,12 +35,15 @@ export function Column({
 
 interface RowProps extends StackProps {
   isWrapping?: boolean;
+  /** The gap between wrapped lines, if it differs from `gap`. */
+  rowGap?: number;
 }
 
 export function Row({
   gap = spacing.sm,
   align = 'center',
   isWrapping,
+  rowGap = gap,
   style,
   ...stackProps
 }: RowProps): ReactNode {
@@ -48,7 +51,7 @@ export function Row({
     <Column
       gap={gap}
       align={align}
-      style={[{ flexDirection: 'row', flexWrap: isWrapping ? 'wrap' : 'nowrap' }, style]}
+      style={[{ flexDirection: 'row', flexWrap: isWrapping ? 'wrap' : 'nowrap', rowGap }, style]}
       {...stackProps}
     />
   );

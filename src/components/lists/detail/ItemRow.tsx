@@ -94,7 +94,7 @@ function Details({
   const facts = [getAmountLabel(item), buyerLabel].filter(Boolean).join(' · ');
   const hint = getHint();
   return (
-    <Row isWrapping gap={0} style={styles.details}>
+    <Row isWrapping gap={spacing.sm} rowGap={0} style={styles.details}>
       {facts ? (
         <Text variant="small" color="textMuted">
           {facts}
@@ -138,7 +138,7 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
     paddingRight: 14,
   },
-  details: { alignSelf: 'stretch', columnGap: 6 },
+  details: { alignSelf: 'stretch' },
   pressed: { opacity: 0.6 },
   purchasedName: { textDecorationLine: 'line-through' },
 });

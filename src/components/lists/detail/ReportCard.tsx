@@ -64,7 +64,7 @@ export function ReportCard({ report, swapPlan, onOpenSwapPlan }: ReportCardProps
           <ImpactItem key={item.itemId} item={item} share={getShare(item.totalCo2Kg)} />
         ))}
       </Column>
-      <Row isWrapping justify="space-between" gap={0} style={styles.footnotes}>
+      <Row isWrapping justify="space-between" rowGap={2}>
         <Text variant="micro" color="onHeroMuted">
           {t('lists.report.coverage', {
             estimatedCount: report.estimatedItemCount,
@@ -128,7 +128,6 @@ const useStyles = createThemedStyles((colors) => ({
   card: { gap: 10 },
   itemName: { width: '40%' },
   itemTotal: { minWidth: 52, flexShrink: 0 },
-  footnotes: { columnGap: spacing.sm, rowGap: 2 },
   swapButton: {
     flexDirection: 'row',
     alignItems: 'center',
