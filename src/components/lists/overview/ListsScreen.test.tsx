@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildList } from '@dev/fakes/lists';
 import { renderWithProviders } from '@dev/testing/render';
@@ -7,10 +7,11 @@ import { ListsScreen } from './ListsScreen';
 
 jest.mock('expo-router', () => ({ router: { push: jest.fn() }, useIsFocused: () => true }));
 
-function renderLists(lists) {
+async function renderLists(lists) {
   renderWithProviders(<ListsScreen />, {
     routes: { 'GET /lists': { body: { lists, nextCursor: null } } },
   });
+  await act(() => new Promise(setImmediate));
 }
 
 async function pressButton(name) {
@@ -19,7 +20,7 @@ async function pressButton(name) {
 
 describe('Lists', () => {
   it('shows the item count and the total of a list', async () => {
-    renderLists([buildList({ itemCount: 9, totalCo2Kg: 30, ecoScore: 'D' })]);
+    await renderLists([buildList({ itemCount: 9, totalCo2Kg: 30, ecoScore: 'D' })]);
 
     expect(await screen.findByText('9 items · 30.0 kg CO₂e')).toBeVisible();
   });
@@ -31,8 +32,7 @@ describe('Lists', () => {
   });
 
   it('refuses a list without a name', async () => {
-    renderLists([buildList()]);
-    await screen.findByText('Weekly shop');
+    await renderLists([buildList()]);
     await pressButton('New list');
 
     await pressButton('Create list');
@@ -41,7 +41,7 @@ describe('Lists', () => {
   });
 
   it('shows a new name at once', async () => {
-    renderLists([buildList()]);
+    await renderLists([buildList()]);
     await pressButton('Options for Weekly shop');
     await pressButton('Rename');
     fireEvent.changeText(screen.getByLabelText('List name'), 'Big shop');
@@ -52,7 +52,7 @@ describe('Lists', () => {
   });
 
   it('offers a partner Leave instead of Delete', async () => {
-    renderLists([buildList({ ownerId: '00000000-0000-4000-8000-0000000000ff' })]);
+    await renderLists([buildList({ ownerId: '00000000-0000-4000-8000-0000000000ff' })]);
 
     await pressButton('Options for Weekly shop');
 
