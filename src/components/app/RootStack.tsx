@@ -21,6 +21,9 @@ const SIGNED_IN_ROUTES = [
   'guide/new',
 
   'recipe/[id]',
+  'recipe/import',
+  'recipe/edit',
+  'recipe/cook',
 
   'swaps',
   'purchases',
