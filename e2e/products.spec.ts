@@ -198,7 +198,7 @@ test('two products compare side by side', async ({ page }) => {
   await getButton(page, /Choose a product/).click();
   await getButton(page, /Salted butter/).click();
 
-  await expect(page.getByRole('heading', { name: /Salted butter is \d+% lighter/ })).toBeVisible();
+  await expect(page.getByRole('heading', { name: /Salted butter: \d+% lighter/ })).toBeVisible();
 });
 
 test('scanning from a list adds the product to it', async ({ page }) => {

@@ -18,8 +18,6 @@ const (
 	// sufficientMatches is the number of matches after which the remaining tiers are skipped.
 	sufficientMatches = 100
 	maxGenericResults = 12
-	// leadingGenericResults is the number of generic foods that precede the branded products.
-	leadingGenericResults = 2
 )
 
 // Each tier is materialized so that the planner uses the GIN index; with a bare LIMIT it can choose
@@ -67,7 +65,8 @@ func (s *Service) Search(ctx context.Context, user account.User, query SearchQue
 		return SearchPage{}, err
 	}
 	generics := s.searchGenericProducts(user, query.Text)
-	leadingCount := min(len(generics), leadingGenericResults)
+	// The best generic food leads; the others follow the branded products.
+	leadingCount := min(len(generics), 1)
 	ranked := s.rankMatches(user, matches, terms, s.foods.Match(query.Text, user.GetLocale()))
 	results := slices.Concat(generics[:leadingCount], ranked, generics[leadingCount:])
 

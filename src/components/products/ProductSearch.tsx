@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { ProductSummary } from '@/api/generated';
 import {
@@ -55,6 +56,8 @@ export function ProductSearch({
 }: ProductSearchProps): ReactNode {
   const { t } = useTranslation();
   const search = useProductSearch(text);
+  // The field moves to the top while the keyboard is open, which would otherwise cover it.
+  const isKeyboardOpen = useKeyboardState((keyboard) => keyboard.isVisible);
   const query = text.trim();
   const isIdle = query === '';
   const results = search.products.map((product, index): ProductListItem => ({
@@ -71,7 +74,7 @@ export function ProductSearch({
 
   const header = (
     <Column gap={spacing.md} style={!isIdle && { paddingBottom: spacing.sm }}>
-      {isIdle && idle.aboveField}
+      {isIdle && !isKeyboardOpen && idle.aboveField}
       <SearchField
         label={t('products.search.label')}
         value={text}

@@ -1,5 +1,7 @@
 import type { Grade, ScanRecord, ScanSource, ScanSummary } from '@/api/generated';
 
+import { matchesSearch } from '../searchText';
+
 export interface HistoryFilters {
   text: string;
   grades: Grade[];
@@ -59,22 +61,15 @@ export function buildHistoryItems(scans: ScanRecord[]): HistoryItem[] {
   ]);
 }
 
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
 /** Filters the cached history while the server's search is out of reach. */
 export function filterScans(scans: ScanRecord[], filters: HistoryFilters): ScanRecord[] {
-  const words = foldText(filters.text).split(/\s+/);
+  const words = filters.text.split(' ');
   return scans.filter(({ product, source }) => {
-    const productText = foldText([product.name, product.brand, product.foodName].join(' '));
+    const productText = [product.name, product.brand, product.foodName].join(' ');
     return (
       (filters.source === null || filters.source === source) &&
       (filters.grades.length === 0 || filters.grades.some((grade) => grade === product.grade)) &&
-      words.every((word) => productText.includes(word))
+      words.every((word) => matchesSearch(productText, word))
     );
   });
 }

@@ -21,9 +21,12 @@ export function useProductText(): ProductText {
 
   function formatSize({ packageSize, massKg }: ProductSummary): string {
     if (!packageSize) return massKg === null ? '' : format.formatMass(massKg);
-    return packageSize.unit === 'piece'
-      ? t('products.pieceCount', { count: packageSize.quantity })
-      : format.formatConvertedAmount(packageSize.quantity, packageSize.unit);
+    const { quantity, unit } = packageSize;
+    if (unit === 'piece') return t('products.pieceCount', { count: quantity });
+    if (unit === 'gram') return format.formatMass(quantity / 1000);
+    return quantity < 1000
+      ? format.formatConvertedAmount(Math.round(quantity), 'milliliter')
+      : format.formatConvertedAmount(Math.round(quantity / 10) / 100, 'liter');
   }
 
   function formatBrand({ barcode, brand }: ProductSummary): string {

@@ -7,8 +7,8 @@ export const products: Translation<typeof english> = {
   pieceCount_one: '{{count}} pièce',
   pieceCount_other: '{{count}} pièces',
   perPack: 'CO₂e par unité',
-  gradeLabel: 'Note {{grade}}',
   addToList: 'Ajouter à une liste',
+  addButton: 'Ajouter',
   added: '{{product}} : ajouté à {{list}}',
   viewList: 'Voir',
   hero: { title: 'Qu’y a-t-il en rayon ?', message: 'Visez, scannez, c’est noté.' },
@@ -30,6 +30,7 @@ export const products: Translation<typeof english> = {
     backToCamera: 'Revenir à l’appareil photo',
     lookingUp: 'Recherche en cours…',
     addedToList: 'Ajouté à votre liste',
+    productAdded: '{{product}} : ajouté à votre liste',
     queued: 'Nous gardons ce code-barres et le chercherons pour vous.',
     notFoundTitle: 'Produit introuvable',
     notFoundMessage:
@@ -39,7 +40,7 @@ export const products: Translation<typeof english> = {
     allowCamera: 'Utiliser l’appareil photo',
     openSettings: 'Ouvrir les réglages',
     undetermined: {
-      title: 'Scannez avec l’appareil photo',
+      title: 'Scannez en un geste',
       message:
         'Punnet lit les codes-barres sur votre téléphone. Aucune image n’est gardée ni envoyée.',
     },
@@ -82,7 +83,6 @@ export const products: Translation<typeof english> = {
     certificationsNote: 'D’après l’étiquette. Elles ne changent pas l’estimation.',
     alternatives: 'Options plus légères',
     alternativesBasis: 'Au lieu de {{amount}}',
-    alternativeLabel: '{{product}}, évite {{saving}}',
     lowImpactTitle: 'Déjà un choix léger',
     lowImpactMessage: 'Nous ne connaissons rien de plus léger pour le même usage.',
     noAlternativesTitle: 'Aucun échange à proposer',
@@ -128,7 +128,6 @@ export const products: Translation<typeof english> = {
     noMatchMessage: 'Essayez un autre nom, une autre note ou une autre origine.',
     clearFilters: 'Effacer les filtres',
     offline: 'Voici l’historique enregistré sur ce téléphone.',
-    pending: 'En attente d’un résultat',
     dismiss: 'Ignorer le code {{barcode}}',
   },
   compare: {

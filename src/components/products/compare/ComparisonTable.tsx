@@ -39,19 +39,20 @@ export function ComparisonTable({ first, second }: ComparisonTableProps): ReactN
     { label: t('products.compare.packSize'), values: products.map(formatSize) },
     {
       label: t('products.detail.certifications'),
-      values: products.map(({ certifications }) => certifications.join(', ')),
+      values: products.map(({ certifications }) => certifications.join('\n')),
+      isText: true,
     },
   ].filter(({ values }) => values.some(Boolean));
   return (
     <>
       <RowGroup dividerInset={0}>
-        {rows.map(({ label, values: [firstValue, secondValue] }) => (
+        {rows.map(({ label, isText, values: [firstValue, secondValue] }) => (
           <Row key={label} accessible style={{ padding: spacing.md }}>
-            <ValueCell value={firstValue} />
+            <ValueCell isText={isText} value={firstValue} />
             <Text variant="small" color="textMuted" align="center" style={{ flex: 1 }}>
               {label}
             </Text>
-            <ValueCell value={secondValue} />
+            <ValueCell isText={isText} value={secondValue} />
           </Row>
         ))}
       </RowGroup>
@@ -60,9 +61,9 @@ export function ComparisonTable({ first, second }: ComparisonTableProps): ReactN
   );
 }
 
-function ValueCell({ value }: { value: string | undefined }): ReactNode {
+function ValueCell({ value, isText }: { value?: string; isText?: boolean }): ReactNode {
   return (
-    <Text variant="numericLabel" align="center" style={{ flex: 1 }}>
+    <Text variant={isText ? 'micro' : 'numericLabel'} align="center" style={{ flex: 1 }}>
       {value || ABSENT_VALUE}
     </Text>
   );

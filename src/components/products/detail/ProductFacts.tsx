@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Column, Row, SectionHeader, SourceChip, Tag, Text } from '@/components/ui';
-import { useServices } from '@/services/context';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { spacing } from '@/theme';
 
 const OPEN_FOOD_FACTS_URL = 'https://world.openfoodfacts.org';
@@ -34,7 +34,7 @@ export function Certifications({ names }: { names: string[] }): ReactNode {
 /** The Open Database License requires this attribution wherever a branded product is shown in full. */
 export function Credits({ isBranded }: { isBranded: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { browser } = useServices();
+  const openUrl = useOpenUrl();
   return (
     <Column gap={spacing.sm} align="center">
       <Button
@@ -50,14 +50,8 @@ export function Credits({ isBranded }: { isBranded: boolean }): ReactNode {
             {t('products.detail.attribution')}
           </Text>
           <Row isWrapping justify="center">
-            <SourceChip
-              title="Open Food Facts"
-              onPress={() => browser.openUrl(OPEN_FOOD_FACTS_URL)}
-            />
-            <SourceChip
-              title={t('products.detail.licence')}
-              onPress={() => browser.openUrl(ODBL_URL)}
-            />
+            <SourceChip title="Open Food Facts" onPress={() => openUrl(OPEN_FOOD_FACTS_URL)} />
+            <SourceChip title={t('products.detail.licence')} onPress={() => openUrl(ODBL_URL)} />
           </Row>
         </>
       )}

@@ -109,14 +109,15 @@ function ProductActions({ product }: { product: ProductSummary }): ReactNode {
             icon="swap-horizontal"
             label={t('products.swap.title')}
             onPress={() => setOpenSheet('swap')}
-            style={{ flex: 1.45 }}
+            style={{ flexGrow: 1, flexShrink: 1 }}
           />
         )}
         <Button
           icon="add"
-          label={t('products.addToList')}
+          label={t('products.addButton')}
+          accessibilityLabel={t('products.addToList')}
           onPress={() => setOpenSheet('add')}
-          style={{ flex: 1 }}
+          style={{ flexGrow: 1, flexShrink: 1 }}
         />
       </Row>
       {openSheet === 'add' && <AddToListSheet product={product} onClose={closeSheet} />}

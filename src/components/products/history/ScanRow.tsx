@@ -23,7 +23,7 @@ interface ScanRowProps {
 export function ScanRow({ scan, onAdd, onDelete, onOpenMenu }: ScanRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatSubtitle } = useProductText();
+  const { formatBrand, formatSubtitle } = useProductText();
   const { product, source, scanCount } = scan;
 
   // Screen readers reach these actions through the history screen's menu.
@@ -54,7 +54,8 @@ export function ScanRow({ scan, onAdd, onDelete, onOpenMenu }: ScanRowProps): Re
       <Text aria-label={t(`products.history.sources.${source}`)} variant="small">
         <Icon name={SOURCE_ICONS[source]} size={13} color="textMuted" />{' '}
       </Text>
-      {formatSubtitle(product)}
+      {/* The menu button leaves no room for the size. */}
+      {(onOpenMenu && formatBrand(product)) || formatSubtitle(product)}
       {scanCount > 1 && (
         <Text
           aria-label={t('products.history.repeatCount', { count: scanCount })}

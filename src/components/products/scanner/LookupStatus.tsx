@@ -40,7 +40,11 @@ export function LookupStatus({ state, hasList, onRetry }: LookupStatusProps): Re
           icon={
             isApiError(state.error, 'offline') ? 'cloud-offline-outline' : 'alert-circle-outline'
           }
-          title={getErrorMessage(state.error)}
+          title={
+            isApiError(state.error, 'offline')
+              ? `${t('errors.offline')}.`
+              : getErrorMessage(state.error)
+          }
           message={t('products.scanner.queued')}
           actionLabel={t('common.actions.retry')}
           onAction={() => onRetry(state.scan)}

@@ -100,7 +100,7 @@ function useSelectSearchResult(listId: string | undefined): (product: ProductSum
     recordSearchResult(product.id);
     if (!listId) return openProduct(product.id);
     addProductToList(listId, product);
-    showSnackbar({ message: `${product.name} · ${t('products.scanner.addedToList')}` });
+    showSnackbar({ message: t('products.scanner.productAdded', { product: product.name }) });
     router.dismissTo({ pathname: '/list/[id]', params: { id: listId } });
   };
 }
