@@ -4,28 +4,12 @@ import (
 	"cmp"
 	"context"
 	"fmt"
-	"slices"
-	"strconv"
-	"strings"
-	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"punnet/server/internal/account"
 	"punnet/server/internal/catalog"
 	"punnet/server/internal/footprint"
-)
-
-const (
-	scannedProductJoin = "LEFT JOIN products ON products.id = scans.product_id"
-	historyOrder       = "scans.scanned_at DESC, scans.id DESC"
-	historyColumns     = productColumns + ", " + userFoodID + ` AS food_id,
-		scans.id AS scan_id, scans.product_id, scans.source, scans.scanned_at,
-		(SELECT count(*) FROM scans AS repeats
-			WHERE repeats.user_id = scans.user_id AND repeats.product_id = scans.product_id) AS scan_count`
-	// maxGenericMatches bounds the generic foods that a history search can match.
-	maxGenericMatches = 100
 )
 
 // HistoryQuery selects one page of the history. Its zero filters select everything.
@@ -58,30 +42,17 @@ type HistorySummary struct {
 	ProductCountByGrade map[footprint.Grade]int
 }
 
-type historyRow struct {
-	Row       productRow `gorm:"embedded"`
-	ScanID    uuid.UUID
-	ProductID uuid.UUID
-	Source    ScanSource
-	ScannedAt time.Time
-	ScanCount int
-}
-
 // ListHistory returns the user's scans, newest first.
 func (s *Service) ListHistory(ctx context.Context, user account.User, query HistoryQuery) (HistoryPage, error) {
-	statement, err := s.filterHistory(ctx, user, query)
+	rows, err := s.queryHistoryRows(ctx, user, query)
 	if err != nil {
 		return HistoryPage{}, err
-	}
-	var rows []historyRow
-	if err := statement.Select(historyColumns).Order(historyOrder).Limit(query.Limit + 1).Scan(&rows).Error; err != nil {
-		return HistoryPage{}, fmt.Errorf("list scans: %w", err)
 	}
 	var page HistoryPage
 	if len(rows) > query.Limit {
 		rows = rows[:query.Limit]
 		last := rows[len(rows)-1]
-		page.NextCursor = fmt.Sprintf("%d_%s", last.ScannedAt.UnixMicro(), last.ScanID)
+		page.NextCursor = formatHistoryCursor(last)
 	}
 	page.Entries = make([]HistoryEntry, 0, len(rows))
 	for _, row := range rows {
@@ -99,37 +70,6 @@ func (s *Service) ListHistory(ctx context.Context, user account.User, query Hist
 		}
 	}
 	return page, nil
-}
-
-func (s *Service) filterHistory(ctx context.Context, user account.User, query HistoryQuery) (*gorm.DB, error) {
-	statement := s.database.WithContext(ctx).Table("scans").Joins(scannedProductJoin).Joins(overrideJoin, user.ID).
-		Where("scans.user_id = ?", user.ID)
-	if query.Cursor != "" {
-		scannedAt, id, err := parseHistoryCursor(query.Cursor)
-		if err != nil {
-			return nil, err
-		}
-		statement = statement.Where("(scans.scanned_at, scans.id) < (?, ?)", scannedAt, id)
-	}
-	if query.Source != "" {
-		statement = statement.Where("scans.source = ?", query.Source)
-	}
-	if len(query.Grades) > 0 {
-		foodIDs, genericIDs := listIDs(slices.DeleteFunc(s.foods.ListFoods(), func(food *catalog.Food) bool {
-			return !slices.Contains(query.Grades, getFoodGrade(food))
-		}))
-		statement = statement.Where(userFoodID+" = ANY(?) OR scans.product_id = ANY(?)", newArray(foodIDs), newArray(genericIDs))
-	}
-	terms, err := s.parseAndCorrectQuery(ctx, query.Text)
-	if err != nil {
-		return nil, err
-	}
-	if len(terms) > 0 {
-		_, genericIDs := listIDs(s.foods.Search(query.Text, user.GetLocale(), maxGenericMatches))
-		statement = statement.Where("products.search_terms @@ ?::tsquery OR scans.product_id = ANY(?)",
-			formatTSQuery(terms), newArray(genericIDs))
-	}
-	return statement, nil
 }
 
 // SummarizeHistory counts the user's scans and their distinct products by grade.
@@ -159,28 +99,10 @@ func (s *Service) SummarizeHistory(ctx context.Context, user account.User) (Hist
 	return summary, nil
 }
 
-func parseHistoryCursor(cursor string) (time.Time, uuid.UUID, error) {
-	timeText, idText, _ := strings.Cut(cursor, "_")
-	microseconds, timeErr := strconv.ParseInt(timeText, 10, 64)
-	id, idErr := uuid.Parse(idText)
-	scannedAt := time.UnixMicro(microseconds).UTC()
-	if timeErr != nil || idErr != nil || scannedAt.Year() < 0 {
-		return time.Time{}, uuid.Nil, ErrInvalidCursor
-	}
-	return scannedAt, id, nil
-}
-
 // getFoodGrade returns an empty grade if food is nil or has no figures.
 func getFoodGrade(food *catalog.Food) footprint.Grade {
 	if food == nil || food.Agribalyse == nil {
 		return ""
 	}
 	return footprint.NewFigures(food.Agribalyse.GetCO2Kg(), footprint.Mass{}).Grade
-}
-
-func listIDs(foods []*catalog.Food) (foodIDs []string, genericIDs []uuid.UUID) {
-	for _, food := range foods {
-		foodIDs, genericIDs = append(foodIDs, food.ID), append(genericIDs, GetGenericID(food.ID))
-	}
-	return foodIDs, genericIDs
 }

@@ -92,13 +92,16 @@ func (s *Service) findMatches(ctx context.Context, user account.User, terms []qu
 	if len(terms) == 0 {
 		return nil, nil
 	}
-	worldwideQuery := formatTSQuery(terms)
-	regionalQuery := worldwideQuery + "&" + getRegionTerm(user.Region)
+	completedTerms, err := s.completePrefix(ctx, terms)
+	if err != nil {
+		return nil, err
+	}
+	regionCondition := "&" + getRegionTerm(user.Region)
 	tiers := []struct{ statement, tsquery string }{
-		{popularTier, regionalQuery},
-		{unorderedTier, regionalQuery},
-		{popularTier, worldwideQuery},
-		{unorderedTier, worldwideQuery},
+		{popularTier, formatTSQuery(terms) + regionCondition},
+		{unorderedTier, formatTSQuery(completedTerms) + regionCondition},
+		{popularTier, formatTSQuery(terms)},
+		{unorderedTier, formatTSQuery(completedTerms)},
 	}
 	var ids []uuid.UUID
 	for _, tier := range tiers {
@@ -112,7 +115,7 @@ func (s *Service) findMatches(ctx context.Context, user account.User, terms []qu
 		}
 	}
 	var matches []searchMatch
-	err := s.database.WithContext(ctx).Raw(
+	err = s.database.WithContext(ctx).Raw(
 		"SELECT "+productColumns+", "+userFoodID+" AS food_id, ? = ANY(products.regions) AS is_in_region "+
 			"FROM products "+overrideJoin+" WHERE products.id = ANY(?)",
 		user.Region, user.ID, newArray(ids)).Scan(&matches).Error

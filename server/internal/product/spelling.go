@@ -4,9 +4,16 @@ import (
 	"context"
 	"fmt"
 	"regexp"
+	"slices"
 )
 
-var correctableWordPattern = regexp.MustCompile(`^[a-z]{4,24}$`)
+// product_words holds only words of these letters.
+var (
+	correctableWordPattern = regexp.MustCompile(`^[a-z]{4,24}$`)
+	completableWordPattern = regexp.MustCompile(`^[a-z]+$`)
+)
+
+const maxCompletions = 15
 
 // selectCorrections returns the words one edit away that are over ten times as frequent as the
 // typed word: product names hold typing errors too, so being a known word proves little. If there
@@ -43,6 +50,25 @@ func (s *Service) parseAndCorrectQuery(ctx context.Context, query string) ([]que
 		}
 	}
 	return terms, nil
+}
+
+// completePrefix returns terms with the last word's prefix match replaced by its most frequent
+// completions. In the full index a prefix match reads every matching entry before it intersects
+// them with the other words, which takes ten times as long.
+func (s *Service) completePrefix(ctx context.Context, terms []queryTerm) ([]queryTerm, error) {
+	completedTerms := slices.Clone(terms)
+	last := &completedTerms[len(terms)-1]
+	if !last.isPrefix || !completableWordPattern.MatchString(last.word) {
+		return terms, nil
+	}
+	var completions []string
+	err := s.database.WithContext(ctx).Table("product_words").Where("word > ? AND word < ?", last.word, last.word+"{").
+		Order("product_count DESC, word").Limit(maxCompletions).Pluck("word", &completions).Error
+	if err != nil {
+		return nil, fmt.Errorf("query word completions: %w", err)
+	}
+	last.isPrefix, last.inflections = false, slices.Concat(last.inflections, completions)
+	return completedTerms, nil
 }
 
 // listEdits returns the strings one deletion, transposition, substitution or insertion away from word.

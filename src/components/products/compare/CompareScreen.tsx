@@ -28,6 +28,7 @@ export function CompareScreen({ productId }: { productId?: string }): ReactNode 
       <Row gap={spacing.md} align="stretch">
         <ComparisonSlot
           product={first}
+          isLoading={productId !== undefined && !initial.error}
           lighterId={lighterId}
           onPress={() => setPickingSide('first')}
         />

@@ -3,22 +3,37 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ProductSummary } from '@/api/generated';
-import { Card, Column, FoodTile, GradeBadge, IconTile, Text } from '@/components/ui';
+import { Card, Column, FoodTile, GradeBadge, IconTile, Skeleton, Text } from '@/components/ui';
 import { useProductText } from '@/hooks/products/useProductText';
-import { createThemedStyles, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing } from '@/theme';
 
 const TILE_SIZE = 76;
 
 interface ComparisonSlotProps {
   product: ProductSummary | undefined;
+  /** Shows a placeholder instead of an empty slot while `product` is undefined. */
+  isLoading?: boolean;
   lighterId: string | undefined;
   onPress: () => void;
 }
 
-export function ComparisonSlot({ product, lighterId, onPress }: ComparisonSlotProps): ReactNode {
+export function ComparisonSlot({
+  product,
+  isLoading,
+  lighterId,
+  onPress,
+}: ComparisonSlotProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatBrand } = useProductText();
+  if (!product && isLoading) {
+    return (
+      <Card style={styles.slot}>
+        <Skeleton width={TILE_SIZE} height={TILE_SIZE} radius={radii.card} />
+        <Skeleton width="70%" height={16} />
+      </Card>
+    );
+  }
   if (!product) {
     return (
       <Card onPress={onPress} style={[styles.slot, styles.empty]}>
