@@ -51,11 +51,12 @@ func TestProductionServerNamesEachMissingSetting(t *testing.T) {
 
 func TestProductionServerExitsCleanlyOnSIGTERM(t *testing.T) {
 	t.Parallel()
-	server := newDeployment(t).startServer()
+	d := newDeployment(t)
+	server := d.startServer()
 
 	require.NoError(t, server.Process.Signal(syscall.SIGTERM))
 
-	assert.NoError(t, server.Wait())
+	assert.NoError(t, server.Wait(), d.readLog())
 }
 
 func TestLogHoldsNoSecretOrPersonalData(t *testing.T) {

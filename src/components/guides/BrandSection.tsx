@@ -7,6 +7,7 @@ import {
   Card,
   Column,
   IconTile,
+  PressableScale,
   Row,
   RowGroup,
   SectionHeader,
@@ -63,16 +64,26 @@ export function BrandSection({ kind, reports }: { kind: Kind; reports: BrandRepo
 function ReportRow({ kind, report }: { kind: Kind; report: BrandReport }): ReactNode {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleFindings = isExpanded ? report.findings : report.findings.slice(0, 1);
+  const hiddenCount = report.findings.length - visibleFindings.length;
   return (
     <Row testID="brand-report" gap={spacing.md} align="flex-start" style={styles.row}>
       <IconTile {...TILES[kind]} />
       <Column isFlexible gap={6}>
         <Text weight="semibold">{report.brands.join(', ')}</Text>
-        {report.findings.map((finding) => (
+        {visibleFindings.map((finding) => (
           <Text key={finding} variant="small" color="textMuted">
             {finding}
           </Text>
         ))}
+        {hiddenCount > 0 && (
+          <PressableScale hitSlop={13} onPress={() => setIsExpanded(true)}>
+            <Text variant="small" weight="semibold" color="buttonFill">
+              {t('guides.brands.showFindings', { count: hiddenCount })}
+            </Text>
+          </PressableScale>
+        )}
         <Row isWrapping style={styles.sources}>
           {report.sources.map(({ publisher, url }) => (
             <SourceChip key={url} title={publisher} onPress={() => openUrl(url)} />

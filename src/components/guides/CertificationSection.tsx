@@ -1,15 +1,15 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { GuideCertification, GuideCertificationIcon } from '@/api/generated';
 import {
   BottomSheet,
   Button,
   Card,
+  ChipRow,
   IconTile,
   ListRow,
-  Row,
   RowGroup,
   SectionHeader,
   Text,
@@ -29,6 +29,13 @@ const TILES: Record<GuideCertificationIcon, ComponentProps<typeof IconTile>> = {
   business: { icon: 'business-outline', tone: 'yellow' },
 };
 
+/** Three cards fill the row. With more, the next one shows at the edge as a hint to scroll. */
+function useCardWidth(cardCount: number): number {
+  const { width, fontScale } = useWindowDimensions();
+  const visibleCount = Math.min(cardCount, (cardCount > 3 ? 3.15 : 3) / Math.max(1, fontScale));
+  return (width - 2 * spacing.lg + spacing.sm) / visibleCount - spacing.sm;
+}
+
 export function CertificationSection({
   certifications,
 }: {
@@ -36,17 +43,18 @@ export function CertificationSection({
 }): ReactNode {
   const { t } = useTranslation();
   const [openCertification, setOpenCertification] = useState<GuideCertification | null>(null);
+  const cardWidth = useCardWidth(certifications.length);
   if (certifications.length === 0) return null;
   return (
     <>
       <SectionHeader title={t('guides.labels.title')} />
-      <Row isWrapping align="stretch">
+      <ChipRow>
         {certifications.map((certification) => (
           <Card
             key={certification.id}
             isPadded={false}
             accessibilityLabel={`${certification.name}, ${certification.tagline}`}
-            style={[styles.card, certifications.length % 3 === 1 && styles.halfCard]}
+            style={[styles.card, { width: cardWidth }]}
             onPress={() => setOpenCertification(certification)}
           >
             <IconTile {...TILES[certification.icon]} />
@@ -58,7 +66,7 @@ export function CertificationSection({
             </Text>
           </Card>
         ))}
-      </Row>
+      </ChipRow>
       {openCertification && (
         <CertificationSheet
           certification={openCertification}
@@ -110,13 +118,9 @@ function CertificationSheet({ certification, onClose }: CertificationSheetProps)
 
 const styles = StyleSheet.create({
   card: {
-    flexGrow: 1,
-    flexBasis: '30%',
     alignItems: 'center',
     paddingVertical: 14,
     paddingHorizontal: spacing.sm,
   },
-  /** Two to a row, where three would leave one card alone on the last. */
-  halfCard: { flexBasis: '45%' },
   name: { marginTop: spacing.sm },
 });

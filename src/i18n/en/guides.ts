@@ -82,6 +82,8 @@ export const guides = {
       none: 'We have no sourced examples for your region yet. Labels are your best guide.',
     },
     undated: 'Undated',
+    showFindings_one: 'Read its other finding',
+    showFindings_other: 'Read its {{count}} other findings',
     showMore_one: 'Show {{count}} more report',
     showMore_other: 'Show {{count}} more reports',
     disclaimer:

@@ -85,6 +85,8 @@ export const guides: Translation<typeof english> = {
       none: 'Nous n’avons pas encore d’exemple sourcé pour votre région. Fiez-vous aux labels.',
     },
     undated: 'Sans date',
+    showFindings_one: 'Lire son autre constat',
+    showFindings_other: 'Lire ses {{count}} autres constats',
     showMore_one: 'Voir {{count}} autre source',
     showMore_other: 'Voir {{count}} autres sources',
     disclaimer:

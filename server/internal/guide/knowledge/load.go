@@ -69,6 +69,7 @@ func (b *Base) loadTopics(files fs.FS) error {
 		topic := &Topic{ID: strings.TrimSuffix(path.Base(fileName), ".yaml")}
 		err = errors.Join(err, decodeFile(files, fileName, topic), b.addTopic(topic))
 	}
+	slices.SortFunc(b.Topics, func(first, second *Topic) int { return cmp.Compare(first.ID, second.ID) })
 	return err
 }
 
