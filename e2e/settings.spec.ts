@@ -71,7 +71,9 @@ test('Google asks for a code when it does not vouch for the address', async ({ p
   await page.getByRole('button', { name: 'Google' }).click();
   await expect(page.getByText('google-user@punnet.example')).toBeVisible();
 
-  const mail = await request.get(`${getApiUrl()}/dev/sign-in-code?email=google-user@punnet.example`);
+  const mail = await request.get(
+    `${getApiUrl()}/dev/sign-in-code?email=google-user@punnet.example`,
+  );
   await page.getByRole('textbox', { name: '6-digit code' }).fill((await mail.json()).code);
 
   await expect(page.getByText('Create your first list')).toBeVisible();

@@ -2,12 +2,12 @@ import { Platform } from 'react-native';
 
 import { coreDeviceServices } from '@/services/core/device';
 import { createGuideServices } from '@/services/guides/device';
+import { createInstacartServices } from '@/services/instacart/device';
 import type { Services } from '@/services/types';
 
 import { getDevApiUrl } from './apiUrl';
 import { browserStandIns } from './browser';
 import { createDevIdentityServices } from './identity';
-import { createDevInstacartServices } from './instacart';
 import { createDevProductServices } from './products';
 import { createDevRecipeServices } from './recipes';
 
@@ -20,7 +20,7 @@ export function createDevServices(): Services {
     products: createDevProductServices(),
     guides: createGuideServices(),
     recipes: createDevRecipeServices(),
-    instacart: createDevInstacartServices(),
+    instacart: createInstacartServices(),
     identity: createDevIdentityServices(),
   };
 }

@@ -1,10 +1,18 @@
 package sandbox
 
-import "punnet/server/internal/application"
+import (
+	"punnet/server/dev/standin/instacartstandin"
+	"punnet/server/internal/application"
+)
 
-// InstacartStandIns holds the stand-ins of the instacart feature.
-type InstacartStandIns struct{}
+// InstacartStandIns holds the stand-in for Instacart.
+type InstacartStandIns struct {
+	Instacart *instacartstandin.Server
+}
 
-func (s *Sandbox) startInstacartStandIns(_ *application.Config) error {
+func (s *Sandbox) startInstacartStandIns(config *application.Config) error {
+	s.Instacart = instacartstandin.Start()
+	config.Instacart = s.Instacart.Client
+	s.closers = append(s.closers, s.Instacart.Close)
 	return nil
 }

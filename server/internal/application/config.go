@@ -4,6 +4,8 @@ import (
 	"fmt"
 
 	"github.com/caarlos0/env/v11"
+
+	"punnet/server/internal/instacart/platformapi"
 )
 
 const minTokenSecretLength = 32
@@ -26,7 +28,7 @@ type Config struct {
 
 	Identity  IdentityConfig
 	Recipe    RecipeConfig
-	Instacart InstacartConfig
+	Instacart platformapi.Client
 }
 
 // LoadConfig reads Config from the environment. Its error names each missing setting.

@@ -28,7 +28,7 @@ type Suggestion struct {
 
 func (s *Service) buildSubject(food *catalog.Food, userLocale locale.Locale) Subject {
 	if topic := s.knowledge.FindTopicOfFood(food); topic != nil && topic.TypicalFoodID == food.ID {
-		return Subject{Food: food, Title: topic.Name.In(userLocale.Language)}
+		return Subject{Food: food, Title: topic.GetName(userLocale)}
 	}
 	return Subject{Food: food, Title: food.GetName(userLocale)}
 }
@@ -89,7 +89,7 @@ func (s *Service) findTopicFoods(prefix string, userLocale locale.Locale) []*cat
 	key := catalog.NormalizeName(prefix)
 	var foods []*catalog.Food
 	for _, topic := range s.knowledge.Topics {
-		if strings.HasPrefix(catalog.NormalizeName(topic.Name.In(userLocale.Language)), key) {
+		if strings.HasPrefix(catalog.NormalizeName(topic.GetName(userLocale)), key) {
 			foods = append(foods, s.catalog.GetFood(topic.TypicalFoodID))
 		}
 	}

@@ -14,9 +14,9 @@ func TestEveryTopicNameResolvesToItsTopic(t *testing.T) {
 	require.NoError(t, err)
 
 	for _, topic := range service.knowledge.Topics {
-		for _, tag := range []string{"en-US", "fr-FR"} {
+		for _, tag := range []string{"en-US", "en-GB", "fr-FR"} {
 			userLocale := locale.Parse(tag)
-			name := topic.Name.In(userLocale.Language)
+			name := topic.GetName(userLocale)
 
 			assert.Equal(t, topic.TypicalFoodID, service.resolveQuery(name, userLocale).ID, "%s in %s", name, tag)
 		}

@@ -54,7 +54,9 @@ func fillAccount(t *testing.T, server *apitest.Server, client, partner *apitest.
 		swapAndBuyBeef(client, listPath)
 		swapAndBuyBeef(partner, listPath)
 	}
-	client.Patch(formatItemPath(addListItem(client, ownedListPath, "Gran’s usual")), apitest.JSON{"foodId": "black-tea"}).RequireSuccess()
+	item := addListItem(client, ownedListPath, "Gran’s usual")
+	client.Patch(formatItemPath(item), apitest.JSON{"foodId": "black-tea"}).RequireSuccess()
+	client.Post("/instacart/link", apitest.JSON{"listId": item.ListID, "lines": []apitest.JSON{{"itemId": item.ID}}}).RequireSuccess()
 	client.Put("/me/hidden-swaps/ground-beef/ground-chicken", nil).RequireSuccess()
 
 	productID := uuid.New()

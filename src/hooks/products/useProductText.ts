@@ -5,7 +5,7 @@ import { useFormat } from '@/hooks/useFormat';
 
 interface ProductText {
   /** The stated size, else the typical package's mass, else an empty string. */
-  formatSize(product: ProductSummary): string;
+  formatSize(product: Pick<ProductSummary, 'packageSize' | 'massKg'>): string;
   /** "Any brand" for a generic food, and an empty string for a product that names no brand. */
   formatBrand(product: ProductSummary): string;
   formatSubtitle(product: ProductSummary): string;
@@ -19,7 +19,10 @@ export function useProductText(): ProductText {
   const { t } = useTranslation();
   const format = useFormat();
 
-  function formatSize({ packageSize, massKg }: ProductSummary): string {
+  function formatSize({
+    packageSize,
+    massKg,
+  }: Pick<ProductSummary, 'packageSize' | 'massKg'>): string {
     if (!packageSize) return massKg === null ? '' : format.formatMass(massKg);
     const { quantity, unit } = packageSize;
     if (unit === 'piece') return t('products.pieceCount', { count: quantity });

@@ -1,5 +1,8 @@
+import { matchInstacartProducts } from '@/api/generated';
+import { callApi } from '@/api/request';
+
 import type { InstacartServices } from './types';
 
 export function createInstacartServices(): InstacartServices {
-  return {};
+  return { matchList: (listId) => callApi(matchInstacartProducts({ body: { listId } })) };
 }

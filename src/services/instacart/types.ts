@@ -1,1 +1,5 @@
-export type InstacartServices = Record<string, never>;
+import type { InstacartMatches } from '@/api/generated';
+
+export interface InstacartServices {
+  matchList(listId: string): Promise<InstacartMatches>;
+}

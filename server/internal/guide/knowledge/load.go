@@ -76,7 +76,7 @@ func (b *Base) loadTopics(files fs.FS) error {
 func (b *Base) addTopic(topic *Topic) error {
 	b.Topics = append(b.Topics, topic)
 	var names []string
-	for _, name := range append([]string{topic.Name.EN, topic.Name.FR}, topic.Aliases...) {
+	for _, name := range append([]string{topic.Name.EN, topic.Name.FR, cmp.Or(topic.BritishName, topic.Name.EN)}, topic.Aliases...) {
 		names = append(names, catalog.NormalizeName(name))
 	}
 	return errors.Join(

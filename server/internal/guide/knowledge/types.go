@@ -9,6 +9,8 @@ import (
 type Topic struct {
 	ID   string      `yaml:"-"`
 	Name locale.Text `yaml:"name"`
+	// BritishName is empty where Name.EN serves.
+	BritishName string `yaml:"britishName"`
 	// Aliases are queries that name the topic but no catalog food.
 	Aliases []string `yaml:"aliases"`
 	// TypicalFoodID is the food whose figures stand for the topic.
@@ -25,6 +27,14 @@ type Topic struct {
 	WiderImpacts     []WiderImpact `yaml:"widerImpacts"`
 	Actions          []Action      `yaml:"actions"`
 	CertificationIDs []string      `yaml:"certifications"`
+}
+
+// GetName returns the name for a locale: French, British or US English.
+func (t *Topic) GetName(userLocale locale.Locale) string {
+	if t.BritishName != "" && userLocale.IsBritishEnglish() {
+		return t.BritishName
+	}
+	return t.Name.In(userLocale.Language)
 }
 
 // Serving is the mass, as bought, that a topic's foods are compared at.

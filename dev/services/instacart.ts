@@ -1,5 +1,0 @@
-import type { InstacartServices } from '@/services/instacart/types';
-
-export function createDevInstacartServices(): InstacartServices {
-  return {};
-}
