@@ -142,12 +142,10 @@ func getDialect(userLocale locale.Locale) dialect {
 	if userLocale.Language == locale.French {
 		return dialectFrench
 	}
-	switch userLocale.Region {
-	case "GB", "IE", "AU", "NZ":
+	if userLocale.IsBritishEnglish() {
 		return dialectBritish
-	default:
-		return dialectAmerican
 	}
+	return dialectAmerican
 }
 
 func (f *Food) getNamesByDialect() [dialectCount][]string {

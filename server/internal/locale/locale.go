@@ -1,7 +1,11 @@
 // Package locale holds the supported languages and the bilingual text type.
 package locale
 
-import "golang.org/x/text/language"
+import (
+	"slices"
+
+	"golang.org/x/text/language"
+)
 
 // Language is an ISO 639-1 code of a language that Punnet is translated into.
 type Language string
@@ -28,6 +32,11 @@ func Parse(tag string) Locale {
 		return Locale{Language: French, Region: region.String()}
 	}
 	return Locale{Language: English, Region: region.String()}
+}
+
+// IsBritishEnglish reports whether the user says "aubergine" rather than "eggplant".
+func (l Locale) IsBritishEnglish() bool {
+	return l.Language != French && slices.Contains([]string{"GB", "IE", "AU", "NZ"}, l.Region)
 }
 
 // Text is one user-facing string in every supported language.

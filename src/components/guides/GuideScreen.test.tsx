@@ -62,7 +62,7 @@ it('retries a malformed guide once, then says so', async () => {
   });
 
   expect(await screen.findByText(/Couldn.t generate, try again/)).toBeOnTheScreen();
-  expect(api.requests.filter(({ method }) => method === 'POST')).toHaveLength(2);
+  expect(api.requests.filter(({ route }) => route.startsWith('POST'))).toHaveLength(2);
 });
 
 it('offers the nearest topics for an unknown query', async () => {

@@ -73,5 +73,5 @@ it('retries malformed matches once, then says so', async () => {
   });
 
   expect(await screen.findByText(/Couldn.t generate, try again/)).toBeOnTheScreen();
-  expect(api.requests.filter(({ method }) => method === 'POST')).toHaveLength(2);
+  expect(api.requests.filter(({ route }) => route.startsWith('POST'))).toHaveLength(2);
 });

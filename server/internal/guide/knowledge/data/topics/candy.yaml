@@ -1,4 +1,5 @@
 name: {en: Candy, fr: Bonbons}
+britishName: Sweets
 food: candy
 foods: [gummy-candy, hard-candy, licorice, marshmallow, toffee, fruit-jelly]
 evidenceCategories: [candy]

@@ -1,4 +1,5 @@
 name: {en: Canned tomatoes, fr: Tomates en conserve}
+britishName: Tinned tomatoes
 food: canned-tomatoes
 foods: [passata, tomato-paste]
 summary:

@@ -1,4 +1,5 @@
 name: {en: Potato chips, fr: Chips}
+britishName: Crisps
 aliases: [salty snacks, savoury snacks]
 food: potato-chip
 foods: [vegetable-chip, cheese-puff, snack-mix, pita-chip, pretzel]

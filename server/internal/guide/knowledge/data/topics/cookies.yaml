@@ -1,4 +1,5 @@
 name: {en: Cookies, fr: Biscuits}
+britishName: Biscuits
 food: cookie
 foods: [oatmeal-cookie, chocolate-chip-cookie, chocolate-coated-cookie, sandwich-cookie, shortbread, tea-biscuit, speculoos, wafer, chocolate-wafer, fig-bar, jaffa-cake]
 evidenceCategories: [biscuits]

@@ -1,4 +1,5 @@
 name: {en: Dish soap, fr: Liquide vaisselle}
+britishName: Washing-up liquid
 food: dish-soap
 foods: [dishwasher-detergent]
 evidenceCategories: [dish soap]

@@ -1,4 +1,5 @@
 name: {en: Fish sticks, fr: Bâtonnets de poisson}
+britishName: Fish fingers
 food: fish-stick
 foods: [breaded-fish, fish-cake, surimi]
 evidenceCategories: [seafood, breaded fish]

@@ -1,4 +1,5 @@
 name: {en: Paper towels, fr: Essuie-tout}
+britishName: Kitchen roll
 food: paper-towel
 foods: [tissue, paper-napkin]
 evidenceCategories: [paper towels]

@@ -1,4 +1,5 @@
 name: {en: Bell peppers, fr: Poivrons}
+britishName: Sweet peppers
 food: bell-pepper
 foods: [red-bell-pepper, green-bell-pepper, yellow-bell-pepper]
 summary:

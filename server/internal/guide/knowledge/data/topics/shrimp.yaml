@@ -1,4 +1,5 @@
 name: {en: Shrimp, fr: Crevettes}
+britishName: Prawns
 food: shrimp
 foods: [peeled-shrimp, breaded-shrimp]
 evidenceCategories: [shrimp]

@@ -1,4 +1,5 @@
 name: {en: Yogurt, fr: Yaourt}
+britishName: Yoghurt
 food: plain-yogurt
 foods: [greek-yogurt, fruit-yogurt, vanilla-yogurt, skyr, fromage-blanc, petit-suisse, sheep-milk-yogurt, goat-milk-yogurt]
 evidenceCategories: [yogurt]

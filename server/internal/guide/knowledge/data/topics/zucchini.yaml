@@ -1,4 +1,5 @@
 name: {en: Zucchini, fr: Courgettes}
+britishName: Courgettes
 food: zucchini
 foods: [yellow-squash, eggplant]
 summary:
