@@ -15,6 +15,7 @@ import (
 	"punnet/server/internal/list"
 	"punnet/server/internal/product"
 	"punnet/server/internal/quantity"
+	"punnet/server/internal/textfold"
 )
 
 const (
@@ -159,10 +160,10 @@ func (s *Service) listCandidates(ctx context.Context, user account.User, item li
 }
 
 func sortByLikeness(candidates []product.Product, itemName string) {
-	itemWords := strings.Fields(catalog.NormalizeName(itemName))
+	itemWords := strings.Fields(textfold.Fold(itemName))
 	sharedWordCounts := make(map[uuid.UUID]int, len(candidates))
 	for _, candidate := range candidates {
-		for word := range strings.FieldsSeq(catalog.NormalizeName(candidate.Brand + " " + candidate.Name)) {
+		for word := range strings.FieldsSeq(textfold.Fold(candidate.Brand + " " + candidate.Name)) {
 			if slices.Contains(itemWords, word) {
 				sharedWordCounts[candidate.ID]++
 			}
