@@ -17,3 +17,6 @@ jest.mock(
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 
 require('react-native-reanimated').setUpTests();
+
+// A first render loads its modules lazily, which takes several seconds on a cold cache.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
