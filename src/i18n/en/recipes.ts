@@ -86,6 +86,7 @@ export const recipes = {
   },
   addToList: {
     title: 'Add to list',
+    action: 'Add to list',
     hint: 'Untick what you have at home',
     submit_one: 'Add {{count}} ingredient',
     submit_other: 'Add {{count}} ingredients',

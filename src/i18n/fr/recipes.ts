@@ -8,7 +8,7 @@ export const recipes: Translation<typeof english> = {
   openSettings: 'Réglages',
   offline: 'Les recettes déjà ouvertes restent disponibles. L’import demande une connexion.',
   levels: {
-    original: 'Originale',
+    original: 'Origine',
     better: 'Mieux',
     best: 'Idéale',
   },
@@ -89,6 +89,7 @@ export const recipes: Translation<typeof english> = {
   },
   addToList: {
     title: 'Ajouter à une liste',
+    action: 'Sur ma liste',
     hint: 'Décochez ce que vous avez déjà',
     submit_one: 'Ajouter {{count}} ingrédient',
     submit_other: 'Ajouter {{count}} ingrédients',

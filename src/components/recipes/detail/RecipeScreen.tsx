@@ -73,7 +73,7 @@ export function RecipeScreen({ recipe }: { recipe: Recipe }): ReactNode {
             <Button
               variant="tonal"
               icon="add"
-              label={t('recipes.addToList.title')}
+              label={t('recipes.addToList.action')}
               onPress={() => setIsAddingToList(true)}
               style={styles.action}
             />

@@ -120,7 +120,9 @@ export function RecipeEditor({ recipe }: { recipe: Recipe }): ReactNode {
       </RowGroup>
       <LineFields control={control} />
       <StepFields control={control} />
-      <DiscardDialog hasChanges={formState.isDirty && !isSuccess && deletion.isIdle} />
+      <DiscardDialog
+        hasChanges={formState.isDirty && !isSuccess && (deletion.isIdle || deletion.isError)}
+      />
     </Screen>
   );
 }

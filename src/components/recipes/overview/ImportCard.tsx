@@ -10,6 +10,7 @@ import { usePhotoChoice } from '@/hooks/recipes/usePhotoChoice';
 import { useImportRecipe, type ImportSource } from '@/hooks/recipes/useRecipeImports';
 import { useSharedRecipe } from '@/hooks/recipes/useSharedRecipe';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import type { PhotoOrigin } from '@/services/recipes/types';
 import { spacing } from '@/theme';
 
 import { getRecipeHref, openImport } from '../navigation';
@@ -95,31 +96,11 @@ export function ImportCard(): ReactNode {
               />
             }
           />
-          <Row isWrapping>
-            {canReadPhotos &&
-              (['camera', 'library'] as const).map((origin) => (
-                <Button
-                  key={origin}
-                  variant="hero"
-                  size="medium"
-                  icon={origin === 'camera' ? 'camera-outline' : 'images-outline'}
-                  label={t(`recipes.import.${origin}`)}
-                  isDisabled={isPending}
-                  onPress={() => photoChoice.choosePhoto(origin)}
-                  style={styles.action}
-                />
-              ))}
-            <Button
-              variant="hero"
-              size="medium"
-              icon="create-outline"
-              label={t('recipes.import.type')}
-              accessibilityLabel={t('recipes.text.title')}
-              isDisabled={isPending}
-              onPress={() => openImport()}
-              style={styles.action}
-            />
-          </Row>
+          <SourceButtons
+            canReadPhotos={canReadPhotos}
+            isDisabled={isPending}
+            onChoosePhoto={photoChoice.choosePhoto}
+          />
         </Column>
       </HeroCard>
       {isUploading && (
@@ -142,6 +123,47 @@ export function ImportCard(): ReactNode {
         />
       )}
     </Column>
+  );
+}
+
+interface SourceButtonsProps {
+  canReadPhotos: boolean;
+  isDisabled: boolean;
+  onChoosePhoto: (origin: PhotoOrigin) => void;
+}
+
+function SourceButtons({
+  canReadPhotos,
+  isDisabled,
+  onChoosePhoto,
+}: SourceButtonsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row isWrapping>
+      {canReadPhotos &&
+        (['camera', 'library'] as const).map((origin) => (
+          <Button
+            key={origin}
+            variant="hero"
+            size="medium"
+            icon={origin === 'camera' ? 'camera-outline' : 'images-outline'}
+            label={t(`recipes.import.${origin}`)}
+            isDisabled={isDisabled}
+            onPress={() => onChoosePhoto(origin)}
+            style={styles.action}
+          />
+        ))}
+      <Button
+        variant="hero"
+        size="medium"
+        icon="create-outline"
+        label={t('recipes.import.type')}
+        accessibilityLabel={t('recipes.text.title')}
+        isDisabled={isDisabled}
+        onPress={() => openImport()}
+        style={styles.action}
+      />
+    </Row>
   );
 }
 
