@@ -53,7 +53,7 @@ export const recipes: Translation<typeof english> = {
     },
   },
   text: {
-    title: 'Saisir ou coller une recette',
+    title: 'Saisir une recette',
     label: 'Recette',
     placeholder:
       'Soupe de lentilles\nPour 4 personnes\n\nIngrédients\n250 g de lentilles corail\n1 oignon\n\nPréparation\nLaissez mijoter 20 minutes.',
