@@ -71,7 +71,8 @@ export function createListWrites(sync: ListSync) {
     },
 
     /** Undoes `deleteItem` or `clearPurchased`. */
-    restoreItems(listId: string, items: ItemView[]): void {
+    restoreItems(listId: string, deletedItems: ItemView[]): void {
+      const items = deletedItems.map(sync.getLastSeenItem);
       enqueue(listId, { type: 'restoreItems', itemIds: items.map((item) => item.id), items });
     },
 

@@ -3,7 +3,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import type { ShoppingList } from '@/api/generated';
 import { applyWrites } from '@/domain/lists/applyWrites';
 import { expandSummary, type Author } from '@/domain/lists/placeholders';
-import type { ListOverview, ListView } from '@/domain/lists/views';
+import type { ItemView, ListOverview, ListView } from '@/domain/lists/views';
 
 import type { SyncState } from './state';
 
@@ -42,6 +42,7 @@ function getNewestList(state: SyncState, listId: string): ShoppingList | undefin
 
 export function createSelectors(getAuthor: () => Author) {
   const listSelectors = new Map<string, Selector<ListView | undefined>>();
+  const lastSeenItems = new Map<string, ItemView>();
 
   function buildView(state: SyncState, listId: string, base: ShoppingList | undefined) {
     const writes = state.writes.filter((write) => write.listId === listId);
@@ -53,6 +54,7 @@ export function createSelectors(getAuthor: () => Author) {
       listSelectors.get(listId) ??
       memoize<ListView | undefined>((current, previous) => {
         const list = buildView(current, listId, current.snapshots[listId]?.list);
+        list?.items.forEach((item) => lastSeenItems.set(item.id, item));
         return list && reuseEqualParts(previous, list);
       });
     listSelectors.set(listId, selector);
@@ -73,7 +75,12 @@ export function createSelectors(getAuthor: () => Author) {
     return replaceEqualDeep(previous, overviews);
   });
 
-  return { selectList, selectOverviews };
+  /** Returns `item` as it was last shown, which may be later than when the caller obtained it. */
+  function getLastSeenItem(item: ItemView): ItemView {
+    return lastSeenItems.get(item.id) ?? item;
+  }
+
+  return { selectList, selectOverviews, getLastSeenItem };
 }
 
 export function countUnsentWrites(state: SyncState): number {

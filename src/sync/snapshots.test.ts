@@ -93,6 +93,19 @@ describe('list snapshots', () => {
     expect(sync.selectOverviews(sync.store.getState())).toMatchObject([{ name: 'Weekly shop' }]);
   });
 
+  it('restores an item as it was last shown, not as it was first deleted', async () => {
+    const { sync, writes, getList } = await startListSync();
+    await sync.storeListFrom(async () =>
+      buildList({ version: 2, items: [{ ...rice, quantity: 2 }] }),
+    );
+    expect(getList().items).toHaveLength(1);
+    await sync.storeListFrom(async () => buildList({ version: 3, items: [] }));
+
+    writes.restoreItems(LIST_ID, [rice]);
+
+    expect(getList().items).toMatchObject([{ name: 'Rice', quantity: 2 }]);
+  });
+
   it('keeps the 40 most recent snapshots at start-up', async () => {
     const { sync, storage } = await startListSync();
     for (let index = 10; index < 50; index++) {
