@@ -12,5 +12,5 @@ var (
 		"Ce guide n’est plus enregistré.")
 	ErrTooManyGuides = apperror.New(apperror.RateLimited, "too_many_guides",
 		"You can generate 60 guides an hour. Please try again later.",
-		"Vous pouvez générer 60 guides par heure. Réessayez plus tard.")
+		"Vous pouvez créer 60 guides par heure. Réessayez plus tard.")
 )

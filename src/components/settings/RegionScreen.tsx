@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   CheckMark,
@@ -23,6 +24,7 @@ import { spacing } from '@/theme';
 
 export function RegionScreen(): ReactNode {
   const { t, i18n } = useTranslation();
+  const insets = useSafeAreaInsets();
   const { settings, saveSettings } = useSettings();
   const [query, setQuery] = useState('');
   const regions = filterRegions(listRegions(i18n.language, useCurrentUser().region), query);
@@ -44,7 +46,7 @@ export function RegionScreen(): ReactNode {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={listContentStyle}
+        contentContainerStyle={{ ...listContentStyle, paddingBottom: insets.bottom + spacing.xl }}
         renderItem={({ item: { code, name }, index }) => (
           <GroupedRow isFirst={index === 0} isLast={index === regions.length - 1} dividerInset={14}>
             <ListRow

@@ -7,7 +7,7 @@ export const guides: Translation<typeof english> = {
     title: 'Qu’achetez-vous ?',
     region: 'Conseils, labels et marques · {{region}}',
     label: 'Aliment ou produit',
-    generate: 'Générer',
+    generate: 'Créer',
     missing: 'Saisissez d’abord un produit, comme « café ».',
   },
   topics: {
@@ -23,9 +23,9 @@ export const guides: Translation<typeof english> = {
     search: 'Rechercher dans vos guides',
     noFigure: 'Pas de chiffre CO₂',
     emptyTitle: 'Sachez quoi choisir',
-    emptyMessage: 'Générez un guide : il reste ici, à portée de main en rayon, même sans réseau.',
+    emptyMessage: 'Créez un guide : il reste ici, à portée de main en rayon, même sans réseau.',
     noMatchTitle: 'Aucun guide ne correspond',
-    noMatchMessage: 'Essayez un autre mot ou générez un nouveau guide ci-dessus.',
+    noMatchMessage: 'Essayez un autre mot ou créez un nouveau guide ci-dessus.',
   },
   unknown: {
     title: 'Pas encore de guide pour « {{query}} »',
@@ -35,14 +35,14 @@ export const guides: Translation<typeof english> = {
   },
   guide: {
     title: 'Guide',
-    regenerate: 'Régénérer',
+    regenerate: 'Actualiser le guide',
     regenerated: 'Votre guide est à jour.',
     otherRegion: 'Votre région a changé : {{region}}.',
     update: 'Mettre à jour',
     delete: 'Supprimer le guide',
     deleteTitle: 'Supprimer ce guide ?',
-    deleteMessage: 'Vous pourrez le générer à nouveau à tout moment.',
-    generated: 'Généré le {{date}}.',
+    deleteMessage: 'Vous pourrez le recréer à tout moment.',
+    generated: 'Créé le {{date}}.',
   },
   hero: {
     perKg: 'CO₂e par kg',
@@ -81,7 +81,7 @@ export const guides: Translation<typeof english> = {
       none: 'Nous n’avons aucun signalement sourcé pour votre région. Cela ne veut pas dire qu’il n’en existe pas.',
     },
     positives: {
-      title: 'Marques aux bonnes options',
+      title: 'Marques avec de bonnes options',
       none: 'Nous n’avons pas encore d’exemple sourcé pour votre région. Fiez-vous aux labels.',
     },
     undated: 'Sans date',

@@ -2,7 +2,7 @@ import type { instacart as english } from '../en/instacart';
 import type { Translation } from '../translation';
 
 export const instacart: Translation<typeof english> = {
-  title: 'Acheter avec Instacart',
+  title: 'Acheter sur Instacart',
   matchedCount: '{{matched}} sur {{total}} trouvés',
   forItem: 'Pour : {{name}}',
   package: 'paquet',
@@ -36,7 +36,7 @@ export const instacart: Translation<typeof english> = {
   },
   checkOff: {
     title: 'Commande passée ?',
-    subtitle: 'Cochez ce que vous avez commandé pour qu’il compte dans vos progrès.',
+    subtitle: 'Cochez ce que vous avez commandé pour qu’il compte dans Progrès.',
     confirm_one: 'Cocher {{count}} article',
     confirm_other: 'Cocher {{count}} articles',
     later: 'Pas encore',

@@ -25,22 +25,21 @@ export const settings: Translation<typeof english> = {
   theme: { title: 'Thème', system: 'Auto', light: 'Clair', dark: 'Sombre' },
   exclusions: {
     title: 'Ne jamais proposer',
-    none: 'Régime, allergies et alternatives masquées',
+    none: 'Régime, allergies et échanges masqués',
     introduction:
-      'Les alternatives et les recettes les laissent de côté. Sur une liste partagée, les choix de chacun s’appliquent.',
+      'Les échanges, les options plus légères et les recettes les laissent de côté. Sur une liste partagée, les choix de chacun s’appliquent.',
     labelsTitle: 'Vérifiez toujours l’étiquette.',
     labelsMessage: 'Nous nous fions à la composition habituelle, qui varie selon les marques.',
   },
   hiddenSwaps: {
-    title: 'Alternatives masquées',
-    empty:
-      'Une alternative marquée « Pas pour nous » attend ici, au cas où vous changeriez d’avis.',
-    insteadOf: 'À la place de : {{name}}',
+    title: 'Échanges masqués',
+    empty: 'Un échange marqué « Pas pour nous » attend ici, au cas où vous changeriez d’avis.',
+    insteadOf: 'Remplace : {{name}}',
     restore: 'Rétablir',
     restoreLabel: 'Rétablir {{name}}',
   },
   about: {
-    title: 'À propos des Éco-scores',
+    title: 'À propos des éco-scores',
     scale: 'Kg de CO₂e estimés pour chaque kg d’aliment.',
   },
   account: 'Compte',
@@ -83,7 +82,7 @@ export const settings: Translation<typeof english> = {
     score:
       'Le score d’un aliment dépend de ses kg de CO₂e par kg. Celui d’une liste est son total divisé par son poids : une grosse économie peut donc laisser la lettre inchangée.',
     swaps:
-      'Une alternative joue le même rôle dans un repas et économise au moins 20 % pour la quantité nécessaire. Elle compte dans vos progrès une fois achetée.',
+      'L’aliment proposé en échange joue le même rôle dans un repas et économise au moins 20 % pour la quantité nécessaire. Il compte dans Progrès une fois acheté.',
     driving: 'L’équivalent en voiture repose sur un modèle à essence, à 0,193 kg CO₂e par km.',
     limitsTitle: 'Ce qu’ils ne disent pas',
     limits: {
