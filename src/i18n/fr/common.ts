@@ -26,7 +26,7 @@ export const common: Translation<typeof english> = {
   loading: 'Chargement',
   offline: {
     title: 'Vous êtes hors ligne.',
-    message: 'Vos changements seront envoyés plus tard.',
+    message: 'Vos modifications seront envoyées plus tard.',
     retryHint: 'Vous pourrez réessayer dès le retour du réseau.',
   },
   errorTitle: 'Ça n’a pas fonctionné',

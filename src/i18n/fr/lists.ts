@@ -14,7 +14,7 @@ export const lists: Translation<typeof english> = {
   empty: {
     title: 'Créez votre première liste',
     message:
-      'Notez ce qu’il vous faut. Nous calculons son empreinte et trouvons des alternatives faciles.',
+      'Notez ce qu’il vous faut. Nous calculons son empreinte et trouvons des échanges faciles.',
   },
   name: {
     label: 'Nom de la liste',
@@ -32,10 +32,10 @@ export const lists: Translation<typeof english> = {
     listFull: 'Une liste contient au plus {{maxItemCount}} articles. Retirez-en pour en ajouter.',
   },
   discard: {
-    title: 'Abandonner vos changements ?',
+    title: 'Abandonner vos modifications ?',
     message: 'Ce que vous avez saisi n’est pas enregistré.',
     confirm: 'Abandonner',
-    cancel: 'Continuer',
+    cancel: 'Continuer à modifier',
   },
   menu: {
     open: 'Options de {{name}}',
@@ -120,7 +120,7 @@ export const lists: Translation<typeof english> = {
     analyse: 'Analyser',
     analysing: 'Analyse…',
     introTitle: 'Quelle empreinte ?',
-    introMessage: 'Découvrez son éco-score, son CO₂ et des alternatives faciles.',
+    introMessage: 'Découvrez son éco-score, son CO₂ et des échanges faciles.',
     stale: 'La liste a changé depuis ce bilan',
     driving: 'Comme {{distance}} en voiture',
     coverage_one: 'Estimé : {{estimatedCount}} sur {{count}} article',
@@ -175,7 +175,7 @@ export const lists: Translation<typeof english> = {
     hideLabel: 'Pas pour nous : {{name}}',
     hidden: 'Nous ne proposerons plus cet échange.',
     checkLabels:
-      'Les échanges suivent vos choix « Ne jamais suggérer ». Vérifiez toujours l’étiquette.',
+      'Les échanges suivent vos choix « Ne jamais proposer ». Vérifiez toujours l’étiquette.',
     done: 'Échangé contre {{name}} : {{saving}} en moins.',
     applied: 'Remplace : {{name}}.',
     appliedSaving: '{{saving}} en moins.',
