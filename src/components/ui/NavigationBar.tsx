@@ -41,13 +41,7 @@ export function NavigationBar({
       />
       <Row isFlexible style={styles.title}>
         {title ? (
-          <Text
-            role="heading"
-            variant="subheading"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            minimumFontScale={0.8}
-          >
+          <Text role="heading" variant="subheading" numberOfLines={1}>
             {title}
           </Text>
         ) : null}
