@@ -1,9 +1,15 @@
 import type { ReactNode } from 'react';
-import { RefreshControl, ScrollView, View, type ViewStyle } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import {
+  RefreshControl,
+  ScrollView,
+  View,
+  type ScrollViewProps,
+  type ViewStyle,
+} from 'react-native';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, spacing, useTheme } from '@/theme';
+import { createThemedStyles, sizes, spacing, useTheme } from '@/theme';
 
 /** The screen margins, for the content container of a list that replaces Screen's scroll view. */
 export const listContentStyle = {
@@ -12,11 +18,20 @@ export const listContentStyle = {
   paddingBottom: spacing.xxl + spacing.sm,
 } satisfies ViewStyle;
 
+/** The space between the caret and the keyboard: a one-button footer, and the field's hint. */
+const CARET_OFFSET = sizes.control + 2 * spacing.xxl;
+
+function FormScrollView(props: ScrollViewProps): ReactNode {
+  return <KeyboardAwareScrollView bottomOffset={CARET_OFFSET} {...props} />;
+}
+
 interface ScreenProps {
   header?: ReactNode;
   /** An ActionBar, which stays above the keyboard. */
   footer?: ReactNode;
   isScrollable?: boolean;
+  /** Scrolls the focused field clear of the keyboard and the footer. */
+  isForm?: boolean;
   onRefresh?: () => void;
   isRefreshing?: boolean;
   children: ReactNode;
@@ -26,6 +41,7 @@ export function Screen({
   header,
   footer,
   isScrollable = true,
+  isForm = false,
   onRefresh,
   isRefreshing = false,
   children,
@@ -33,6 +49,7 @@ export function Screen({
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const ScrollContainer = isForm ? FormScrollView : ScrollView;
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -45,7 +62,7 @@ export function Screen({
     >
       {header}
       {isScrollable ? (
-        <ScrollView
+        <ScrollContainer
           contentContainerStyle={[
             styles.content,
             !footer && { paddingBottom: insets.bottom + spacing.xl },
@@ -63,7 +80,7 @@ export function Screen({
           }
         >
           {children}
-        </ScrollView>
+        </ScrollContainer>
       ) : (
         <View style={styles.body}>{children}</View>
       )}
