@@ -3,7 +3,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { Button, Column, HeroCard, IconText, Text, TextField } from '@/components/ui';
+import {
+  Button,
+  Column,
+  HeroCard,
+  IconText,
+  Text,
+  TextField,
+  useAnnouncement,
+} from '@/components/ui';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useGuideSuggestions } from '@/hooks/guides/useGuideSuggestions';
 import { useRegionName } from '@/hooks/useRegionName';
@@ -21,6 +29,8 @@ export function GuideEntry(): ReactNode {
   const [query, setQuery] = useState('');
   const [isQueryMissing, setIsQueryMissing] = useState(false);
   const suggestions = useGuideSuggestions(query).slice(0, MAX_SUGGESTION_COUNT);
+
+  useAnnouncement(isQueryMissing ? t('guides.entry.missing') : undefined);
 
   function changeQuery(text: string): void {
     setQuery(text);

@@ -71,6 +71,7 @@ export function MatchSheet({ onClose, ...props }: MatchSheetProps): ReactNode {
       <RowGroup>
         <ListRow
           leading={<CheckMark isChecked={!offer} />}
+          isSelected={!offer}
           title={t('instacart.sheet.byName')}
           subtitle={t('instacart.sheet.byNameHint')}
           onPress={() => onChange(null)}
@@ -111,6 +112,7 @@ function OfferList({
         <ListRow
           key={offer.productId}
           leading={<CheckMark isChecked={offer === chosen} />}
+          isSelected={offer === chosen}
           title={offer.name}
           subtitle={<OfferDetails offer={offer} currency={currency} />}
           trailing={offer.grade && <GradeBadge grade={offer.grade} />}

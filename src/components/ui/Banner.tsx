@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './layout';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const PALETTES = {
   warning: { content: 'onWarning', fill: 'warning' },
@@ -33,10 +34,12 @@ export function Banner({
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { content, fill } = PALETTES[tone];
+  const isError = tone === 'error';
+  useAnnouncement(isError ? message : undefined);
   return (
     <Row
-      role={tone === 'error' ? 'alert' : 'status'}
-      aria-live="polite"
+      role={isError ? 'alert' : 'status'}
+      aria-live={isError ? undefined : 'polite'}
       gap={10}
       style={[styles.banner, { backgroundColor: colors[fill] }]}
     >

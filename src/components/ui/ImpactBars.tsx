@@ -9,7 +9,7 @@ import { Column, Row } from './layout';
 import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
 
-const IMPACT_COLORS = {
+export const IMPACT_COLORS = {
   ingredients: 'impactIngredients',
   packaging: 'impactPackaging',
   sourcing: 'impactSourcing',

@@ -15,6 +15,8 @@ interface ListRowProps {
   leading?: ReactNode;
   trailing?: ReactNode;
   hasChevron?: boolean;
+  /** Tells screen readers which row of a single choice is chosen. */
+  isSelected?: boolean;
   onPress?: () => void;
   accessibilityLabel?: string;
 }
@@ -26,6 +28,7 @@ export function ListRow({
   leading,
   trailing,
   hasChevron = false,
+  isSelected,
   onPress,
   accessibilityLabel,
 }: ListRowProps): ReactNode {
@@ -60,6 +63,7 @@ export function ListRow({
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
+      aria-selected={isSelected}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >

@@ -15,6 +15,7 @@ import { Icon, type IconName } from './Icon';
 import { Column } from './layout';
 import { SheetOpeningContext } from './overlayContexts';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -46,6 +47,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+  useAnnouncement(error);
 
   // Focusing a field that is still off screen would scroll its sheet out of position.
   const isSheetOpening = use(SheetOpeningContext);
