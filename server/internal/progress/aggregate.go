@@ -35,6 +35,8 @@ func (r aggregateRow) getTotals() Totals {
 	return totals
 }
 
+const previousBucketIndex = 1
+
 const sumColumns = `count(*) AS purchase_count, sum(total_co2_kg) AS footprint_kg,
 	sum(avoided_co2_kg) AS avoided_kg, min(purchased_at) AS first_purchased_at`
 
@@ -68,7 +70,8 @@ func (s selection) aggregatePeriod(boundaries []time.Time) (foodRows, bucketRows
 	return foodRows, bucketRows, nil
 }
 
-// aggregateEarlier groups the purchases before the period by grade. BucketIndex is 1 in the previous period, else 0.
+// aggregateEarlier groups the previous period's purchases by grade, at previousBucketIndex.
+// If the history is longer still, one more row stands for any one older purchase.
 func (s selection) aggregateEarlier() ([]aggregateRow, error) {
 	if s.period.isAll() {
 		return nil, nil
@@ -76,7 +79,14 @@ func (s selection) aggregateEarlier() ([]aggregateRow, error) {
 	var rows []aggregateRow
 	err := s.scanRows(&rows, `
 		SELECT CAST(purchased_at >= @previousStart AS integer) AS bucket_index, grade, `+sumColumns+`
-		FROM `+s.getSource()+` WHERE purchased_at < @start GROUP BY 1, 2`,
+		FROM (
+			SELECT purchased_at, grade, total_co2_kg, avoided_co2_kg FROM `+s.getSource()+`
+			WHERE purchased_at >= @previousStart AND purchased_at < @start
+			UNION ALL
+			(SELECT purchased_at, grade, total_co2_kg, avoided_co2_kg FROM `+s.getSource()+`
+			WHERE purchased_at < @previousStart LIMIT 1)
+		) AS earlier
+		GROUP BY 1, 2`,
 		parameters{"previousStart": s.period.getPreviousStart()})
 	if err != nil {
 		return nil, fmt.Errorf("aggregate earlier purchases: %w", err)

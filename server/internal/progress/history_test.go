@@ -114,3 +114,15 @@ func TestExportEscapesFormulasInUserText(t *testing.T) {
 		})
 	}
 }
+
+func TestRecentSwapsAreThoseOfTheLatestFivePurchases(t *testing.T) {
+	maya := newShopper(newServer(t), "Maya")
+	for _, month := range []string{"2025-01", "2025-03", "2025-06", "2025-09", "2025-12", "2026-04"} {
+		maya.updateItem(maya.addSwappedBeef(), apitest.JSON{"purchased": true, "changedAt": month + "-01T00:00:00Z"})
+	}
+
+	swaps := maya.getProgress("me", "all").RecentSwaps
+
+	assert.Equal(t, []string{"2026-04", "2025-12", "2025-09", "2025-06", "2025-03"},
+		mapSlice(swaps, func(swap generated.ProgressSwap) string { return swap.PurchasedAt.Format("2006-01") }))
+}

@@ -17,7 +17,7 @@ const (
 const (
 	daysPerWeek  = 7
 	daysPerMonth = 30
-	// maxMonthCount bounds the chart when a device with a wrong clock dates a purchase decades ago.
+	// maxMonthCount bounds the chart of AllDays. Its first bucket holds all older purchases.
 	maxMonthCount = 120
 )
 

@@ -35,7 +35,10 @@ type PurchasePage struct {
 	NextCursor string
 }
 
-const buyerColumns = "purchases.user_id AS buyer_id, (SELECT display_name FROM users WHERE id = purchases.user_id) AS buyer_name"
+const (
+	buyerJoin    = "LEFT JOIN users AS buyers ON buyers.id = purchases.user_id"
+	buyerColumns = "buyers.id AS buyer_id, buyers.display_name AS buyer_name"
+)
 
 // ListPurchases returns the selected purchases, newest first.
 func (s *Service) ListPurchases(ctx context.Context, user account.User, filter Filter, request PageRequest) (PurchasePage, error) {
@@ -55,8 +58,9 @@ func (s *Service) ListPurchases(ctx context.Context, user account.User, filter F
 func (s *Service) findPurchases(selected selection, subquery string, values parameters) ([]Purchase, error) {
 	var purchases []Purchase
 	err := selected.scanRows(&purchases, `
-		SELECT id, name, quantity, unit, food_id, grade, mass_kg, total_co2_kg, avoided_co2_kg, purchased_at, `+buyerColumns+`
-		FROM (`+subquery+`) AS purchases ORDER BY purchased_at DESC, id DESC`, values)
+		SELECT purchases.id, name, quantity, unit, food_id, grade, mass_kg, total_co2_kg, avoided_co2_kg, purchased_at, `+buyerColumns+`
+		FROM (`+subquery+`) AS purchases `+buyerJoin+`
+		ORDER BY purchased_at DESC, purchases.id DESC`, values)
 	if err != nil {
 		return nil, fmt.Errorf("find purchases: %w", err)
 	}

@@ -60,6 +60,8 @@ type selection struct {
 	user     account.User
 	scope    Scope
 	period   period
+	// start is the time of the earliest purchase that queries select.
+	start time.Time
 }
 
 func (s *Service) newSelection(ctx context.Context, user account.User, filter Filter) (selection, error) {
@@ -67,11 +69,13 @@ func (s *Service) newSelection(ctx context.Context, user account.User, filter Fi
 	if err != nil {
 		return selection{}, fmt.Errorf("load time zone %q: %w", user.TimeZone, err)
 	}
+	selectedPeriod := period{end: s.clock.Now().In(location), dayCount: filter.DayCount}
 	return selection{
 		database: s.database.WithContext(ctx),
 		user:     user,
 		scope:    filter.Scope,
-		period:   period{end: s.clock.Now().In(location), dayCount: filter.DayCount},
+		period:   selectedPeriod,
+		start:    selectedPeriod.getStart(),
 	}, nil
 }
 
@@ -85,7 +89,7 @@ func (s selection) getSource() string {
 
 // scanRows runs query with the parameters @viewer and @start, and extraParameters.
 func (s selection) scanRows(destination any, query string, extraParameters parameters) error {
-	values := parameters{"viewer": s.user.ID, "start": s.period.getStart()}
+	values := parameters{"viewer": s.user.ID, "start": s.start}
 	maps.Copy(values, extraParameters)
 	return s.database.Raw(query, values).Scan(destination).Error
 }

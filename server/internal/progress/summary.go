@@ -9,9 +9,6 @@ import (
 	"punnet/server/internal/footprint"
 )
 
-// recentSwapPurchaseCount is the number of purchases whose swaps a Summary holds.
-const recentSwapPurchaseCount = 5
-
 // Summary is the Progress screen of one scope and period.
 type Summary struct {
 	Totals              Totals
@@ -72,7 +69,7 @@ func (s *Service) GetSummary(ctx context.Context, user account.User, filter Filt
 		Grades:              countGrades(foodRows),
 		HasSharedList:       selected.hasSharedList(members),
 	}
-	if previous := sumRowsByBucket(earlierRows)[1]; previous.EstimatedCount > 0 && selected.period.isPreviousCovered(firstPurchasedAt) {
+	if previous := sumRowsByBucket(earlierRows)[previousBucketIndex]; previous.EstimatedCount > 0 && selected.period.isPreviousCovered(firstPurchasedAt) {
 		summary.Previous = &previous
 	}
 	if filter.Scope == ScopeHousehold {
@@ -81,11 +78,9 @@ func (s *Service) GetSummary(ctx context.Context, user account.User, filter Filt
 	}
 	summary.Suggestions = s.listSuggestions(foods, user.GetLocale(), swapFilter, selected.period.getObservedMonthCount(firstPurchasedAt))
 
-	recentPage, err := s.findPurchasedSwaps(selected, PageRequest{Limit: recentSwapPurchaseCount})
-	if err != nil {
+	if summary.RecentSwaps, err = s.findRecentSwaps(selected, summary.Buckets); err != nil {
 		return Summary{}, err
 	}
-	summary.RecentSwaps = recentPage.Swaps
 	summary.PendingSwaps, summary.PendingSwapCount, err = s.findPendingSwaps(selected)
 	return summary, err
 }

@@ -3,6 +3,7 @@ package progress
 import (
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -10,7 +11,11 @@ import (
 	"punnet/server/internal/account"
 )
 
-const maxPendingSwapCount = 50
+const (
+	// recentSwapPurchaseCount is the number of purchases whose swaps a Summary holds.
+	recentSwapPurchaseCount = 5
+	maxPendingSwapCount     = 50
+)
 
 // Swap is one step of a chain of swaps. A user's id is nil and their name empty if they deleted their account.
 type Swap struct {
@@ -64,13 +69,24 @@ func (s *Service) findPurchasedSwaps(selected selection, request PageRequest) (S
 	var rows []swapRow
 	err = selected.scanRows(&rows, `
 		SELECT `+swapColumns+`, purchased_at, `+buyerColumns+`
-		FROM purchases JOIN swaps ON swaps.purchase_id = purchases.id
+		FROM purchases JOIN swaps ON swaps.purchase_id = purchases.id `+buyerJoin+`
 		WHERE purchases.id IN @ids
 		ORDER BY purchased_at DESC, purchases.id DESC, sequence DESC`, parameters{"ids": purchaseIDs})
 	if err != nil {
 		return SwapPage{}, fmt.Errorf("find purchased swaps: %w", err)
 	}
 	return SwapPage{Swaps: s.toSwaps(rows), NextCursor: nextCursor}, nil
+}
+
+// findRecentSwaps searches only the latest buckets with a saving, since each holds at least one swap.
+func (s *Service) findRecentSwaps(selected selection, buckets []Bucket) ([]Swap, error) {
+	savingBuckets := slices.DeleteFunc(slices.Clone(buckets), func(bucket Bucket) bool { return bucket.AvoidedKg == 0 })
+	if len(savingBuckets) == 0 {
+		return nil, nil
+	}
+	selected.start = savingBuckets[max(len(savingBuckets)-recentSwapPurchaseCount, 0)].Start
+	page, err := s.findPurchasedSwaps(selected, PageRequest{Limit: recentSwapPurchaseCount})
+	return page.Swaps, err
 }
 
 // findPendingSwaps returns the newest unpurchased swaps on the viewer's lists, and the number of all of them.

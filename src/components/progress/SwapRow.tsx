@@ -52,13 +52,13 @@ export function SwapRow({ swap, isHousehold, hasDate = true, onPress }: SwapRowP
       subtitle={subtitleLines.join('\n')}
       onPress={onPress}
       trailing={
-        <Column align="flex-end" gap={2} style={{ maxWidth: '32%' }}>
+        <Column align="flex-end" gap={2} style={{ maxWidth: '34%' }}>
           <Tag
             tone={isPurchased ? 'brand' : 'warning'}
             label={format.formatSaving(swap.co2BeforeKg - swap.co2AfterKg)}
           />
           {caption ? (
-            <Text variant="tab" color="textMuted" align="right">
+            <Text variant="micro" color="textMuted" align="right">
               {caption}
             </Text>
           ) : null}

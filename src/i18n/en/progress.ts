@@ -21,7 +21,7 @@ export const progress = {
   avoided: {
     title: 'CO₂e avoided',
     driving: 'Like {{distance}} you didn’t drive',
-    none: 'It grows with each swap you buy',
+    none: 'It grows with every swap',
   },
   chart: {
     titles: { week: 'Weekly kg CO₂e', month: 'Monthly kg CO₂e' },
@@ -67,7 +67,7 @@ export const progress = {
     openGuide: 'Read the guide',
   },
   comparison: {
-    title: 'Since the previous {{days}} days',
+    title: 'Against the previous {{days}} days',
     rowLabel: '{{label}}: {{previous}} before, {{current}} now',
   },
   groups: { title: 'Footprint by food group' },
@@ -86,7 +86,7 @@ export const progress = {
     action: 'Go to my lists',
   },
   emptyPeriod: {
-    title: 'Nothing bought in this period',
+    title: 'No purchases in this period',
     message: 'Your earlier purchases and swaps are still here.',
     action: 'Show all time',
   },
@@ -94,7 +94,7 @@ export const progress = {
     title: 'Purchase history',
     purchaseCount_one: '{{count}} purchase in this period',
     purchaseCount_other: '{{count}} purchases in this period',
-    emptyMessage: 'Items you check off on a list show up here.',
+    emptyMessage: 'What you check off shows up here.',
     export: 'Export as CSV',
     swapped: 'Swapped',
     avoided: 'The swap avoided {{avoided}}',

@@ -14,7 +14,7 @@ export const progress: Translation<typeof english> = {
   showMore: 'Voir plus',
   showLess: 'Voir moins',
   onAverage: 'En moyenne',
-  totalFootprint: 'Empreinte totale',
+  totalFootprint: 'Empreinte',
   howWeEstimate: 'Notre méthode',
   unestimated_one: '{{count}} achat n’a pas d’estimation et n’est pas compté.',
   unestimated_other: '{{count}} achats n’ont pas d’estimation et ne sont pas comptés.',
@@ -23,8 +23,8 @@ export const progress: Translation<typeof english> = {
   series: { footprint: 'Empreinte', avoided: 'Évité' },
   avoided: {
     title: 'CO₂e évité',
-    driving: 'Soit {{distance}} de voiture en moins',
-    none: 'Chaque échange acheté le fait grandir',
+    driving: 'Soit {{distance}} en voiture',
+    none: 'Chaque échange compte',
   },
   chart: {
     titles: { week: 'kg CO₂e/semaine', month: 'kg CO₂e/mois' },
@@ -71,7 +71,7 @@ export const progress: Translation<typeof english> = {
     openGuide: 'Lire le guide',
   },
   comparison: {
-    title: 'Depuis les {{days}} jours précédents',
+    title: 'Par rapport aux {{days}} jours d’avant',
     rowLabel: '{{label}} : {{previous}} avant, {{current}} maintenant',
   },
   groups: { title: 'Empreinte par famille' },

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { PressableScale, Text } from '@/components/ui';
 import { CHART_HEIGHT, type BarHeights } from '@/domain/progress/chart';
-import { spacing } from '@/theme';
+import { spacing, typography } from '@/theme';
 
 import { ChartBar } from './ChartBar';
 
-const MIN_HEIGHT_FOR_VALUE = 22;
+const MIN_HEIGHT_FOR_VALUE = 18;
 const DIMMED_OPACITY = 0.4;
 
 interface ChartColumnProps {
@@ -32,13 +32,16 @@ export function ChartColumn({
   onPress,
 }: ChartColumnProps): ReactNode {
   const isValueInside = heights.footprintHeight >= MIN_HEIGHT_FOR_VALUE;
-  // A short footprint bar has its value just above it.
-  const valueOffset = isValueInside ? spacing.xs : heights.footprintHeight + 2;
+  // Above a short bar, the value would read as that of the avoided segment.
+  const hasRoomForValue = isValueInside || heights.totalHeight === heights.footprintHeight;
+  const valueOffset = isValueInside
+    ? Math.min(spacing.xs, (heights.footprintHeight - typography.micro.lineHeight) / 2)
+    : heights.footprintHeight + 2;
   return (
     <PressableScale aria-label={accessibilityLabel} onPress={onPress} style={styles.column}>
       <View style={[styles.bar, isDimmed && { opacity: DIMMED_OPACITY }]}>
         <ChartBar width={barWidth} {...heights} />
-        {valueLabel ? (
+        {valueLabel && hasRoomForValue ? (
           <Text
             variant="micro"
             weight="semibold"

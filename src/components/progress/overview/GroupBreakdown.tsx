@@ -31,6 +31,7 @@ export function GroupBreakdown({ groups, totalKg }: GroupBreakdownProps): ReactN
   const [isExpanded, setIsExpanded] = useState(false);
   if (totalKg === 0) return null;
 
+  const maxKg = Math.max(...groups.map((group) => group.footprintKg));
   const visibleGroups = isExpanded ? groups : groups.slice(0, COLLAPSED_GROUP_COUNT);
   return (
     <>
@@ -56,7 +57,7 @@ export function GroupBreakdown({ groups, totalKg }: GroupBreakdownProps): ReactN
                 </Text>
                 <Co2Label kg={footprintKg} />
               </Row>
-              <ProgressBar share={footprintKg / totalKg} />
+              <ProgressBar share={footprintKg / maxKg} />
             </Column>
           </Row>
         ))}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { Progress } from '@/api/generated';
 import {
@@ -16,6 +17,8 @@ import {
 } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { spacing } from '@/theme';
+
+const MIN_STAT_WIDTH = 138;
 
 export function AvoidedHero({ avoidedKg }: { avoidedKg: number }): ReactNode {
   const { t } = useTranslation();
@@ -54,19 +57,25 @@ export function AvoidedHero({ avoidedKg }: { avoidedKg: number }): ReactNode {
 export function HeadlineStats({ progress }: { progress: Progress }): ReactNode {
   const { t } = useTranslation();
   const { formatKg } = useFormat();
+  const { fontScale } = useWindowDimensions();
+  const cardStyle = { flexGrow: 1, flexBasis: MIN_STAT_WIDTH * fontScale };
   return (
-    <Row gap={spacing.md} align="stretch">
-      <StatCard
-        leading={<GradeBadge grade={progress.averageEcoScore} size={36} />}
-        value={t('common.ecoScore')}
-        label={t('progress.onAverage')}
-      />
-      <StatCard
-        testID="total-footprint"
-        leading={<IconTile icon="footsteps-outline" />}
-        value={formatKg(progress.totalFootprintKg)}
-        label={t('progress.totalFootprint')}
-      />
+    <Row isWrapping gap={spacing.md} align="stretch">
+      <Row align="stretch" style={cardStyle}>
+        <StatCard
+          leading={<GradeBadge grade={progress.averageEcoScore} size={32} />}
+          value={t('common.ecoScore')}
+          label={t('progress.onAverage')}
+        />
+      </Row>
+      <Row align="stretch" style={cardStyle}>
+        <StatCard
+          testID="total-footprint"
+          leading={<IconTile icon="footsteps-outline" size={32} />}
+          value={formatKg(progress.totalFootprintKg)}
+          label={t('progress.totalFootprint')}
+        />
+      </Row>
     </Row>
   );
 }

@@ -30,11 +30,14 @@ it('shows 0 kg avoided and how to start on a new account', async () => {
 });
 
 it('offers all time when only the period is empty', async () => {
-  renderProgress({ ...NO_PURCHASES, hasEarlierPurchases: true });
+  const { api } = renderProgress({ ...NO_PURCHASES, hasEarlierPurchases: true });
+  const button = await screen.findByRole('button', { name: 'Show all time' });
+  api.routes['GET /progress'] = { body: buildProgress() };
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Show all time' }));
+  fireEvent.press(button);
 
-  expect(await screen.findByRole('radio', { name: 'All time' })).toBeChecked();
+  expect(await screen.findByText('Recent swaps')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'All time' })).toBeChecked();
 });
 
 it('shows the avoided CO₂ as a driving distance', async () => {
