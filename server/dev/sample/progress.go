@@ -47,7 +47,7 @@ var habits = []habit{
 	{text: "Butter 250 g", weekInterval: 2, firstWeek: 1, swapFoodID: "margarine", swapWeek: 13},
 	{text: "Milk 2 L", weekInterval: 1, swapFoodID: "oat-milk", swapWeek: 5},
 	{text: "Ground beef 300 g", weekInterval: 2, swapFoodID: "ground-chicken", swapWeek: 8},
-	{text: "Ground beef 400 g", weekInterval: 2, firstWeek: 1, swapFoodID: "dry-lentils", swapWeek: 15},
+	{text: "Ground beef 400 g", weekInterval: 2, firstWeek: 1, swapFoodID: "dry-lentils", swapWeek: 13},
 	{text: "Bread", weekInterval: 1, isPartners: true},
 	{text: "Greek yogurt 650 g", weekInterval: 2, isPartners: true},
 	{text: "Cheddar 400 g", weekInterval: 1, isPartners: true},
