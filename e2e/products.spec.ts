@@ -169,6 +169,20 @@ test('a removed scan returns to its position with Undo', async ({ page }) => {
   await expectHistory(page, ['Oat drink', 'Lean beef mince', 'Salted butter']);
 });
 
+test('swiping a row reveals its delete action', async ({ page }) => {
+  await createScans(await signInNewUser(page), [BUTTER]);
+  await page.goto('/scan-history');
+  const row = await page.getByTestId('scan-row').boundingBox();
+
+  await page.mouse.move(row.x + 250, row.y + 25);
+  await page.mouse.down();
+  await page.mouse.move(row.x + 50, row.y + 25, { steps: 12 });
+  await page.mouse.up();
+  await page.getByTestId('swipe-delete').click();
+
+  await expect(page.getByText('Salted butter removed')).toBeVisible();
+});
+
 test('the history filters by grade', async ({ page }) => {
   await createScans(await signInNewUser(page), [BUTTER, BEEF, OAT_DRINK]);
   await page.goto('/scan-history');

@@ -74,11 +74,11 @@ export function filterScans(scans: ScanRecord[], filters: HistoryFilters): ScanR
   });
 }
 
-/** Returns the share of graded products that are A or B, or null if none has a grade. */
-export function getLightShare({ grades }: ScanSummary): number | null {
+/** Returns the share of graded products that are A or B, or 0 if none has a grade. */
+export function getLightShare({ grades }: ScanSummary): number {
   const sumCounts = (counts: ScanSummary['grades']): number =>
     counts.reduce((sum, { productCount }) => sum + productCount, 0);
   const gradedCount = sumCounts(grades);
   const lightCount = sumCounts(grades.filter(({ grade }) => grade === 'A' || grade === 'B'));
-  return gradedCount === 0 ? null : lightCount / gradedCount;
+  return gradedCount === 0 ? 0 : lightCount / gradedCount;
 }

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"errors"
 	"html"
+	"regexp"
 	"slices"
 	"strings"
 	"time"
@@ -23,8 +24,13 @@ const (
 	maxUnixTime = 32_503_680_000
 )
 
-// ErrMissingName reports a record without a name in any language that Punnet reads.
-var ErrMissingName = errors.New("no product name")
+// The reasons why a decoded record is unusable, beside barcode.ErrInvalid.
+var (
+	ErrMissingName      = errors.New("no product name")
+	ErrInvalidScanCount = errors.New("unique_scans_n is not an integer without thousands separators")
+)
+
+var scanCountPattern = regexp.MustCompile(`^\d*(\.0)?$`)
 
 var exclusionByAllergenTag = map[string]catalog.Exclusion{
 	"en:beef":         catalog.ExclusionMeat,
@@ -59,6 +65,9 @@ func MapRecord(foods *catalog.Catalog, record openfoodfacts.Record) (product.Ent
 	name := cmp.Or(cleanText(record.Name), englishName, frenchName, cleanText(record.GenericName))
 	if name == "" {
 		return product.Entry{}, ErrMissingName
+	}
+	if !scanCountPattern.MatchString(string(record.ScanCount)) {
+		return product.Entry{}, ErrInvalidScanCount
 	}
 	firstBrand, _, _ := strings.Cut(cleanText(record.Brands), ",")
 	entry := product.Entry{

@@ -95,3 +95,11 @@ func TestMapRecordKeepsAuditedLabelsOnly(t *testing.T) {
 
 	assert.Equal(t, []string{"fairtrade"}, entry.CertificationIDs)
 }
+
+func TestMapRecordRejectsScanCountWithSeparator(t *testing.T) {
+	for _, scanCount := range []openfoodfacts.Scalar{"1,200", "1.200", "1 200"} {
+		_, err := importer.MapRecord(catalog.Load(), record{Code: "1001", Name: "Butter", ScanCount: scanCount})
+
+		assert.ErrorIs(t, err, importer.ErrInvalidScanCount, scanCount)
+	}
+}

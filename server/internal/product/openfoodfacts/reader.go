@@ -29,6 +29,9 @@ var (
 var ErrUnknownFormat = errors.New(
 	`line 1 is neither a JSON object nor a tab-separated header with "code" and "product_name" columns`)
 
+// ErrLineEndings reports a file whose lines end in a bare carriage return.
+var ErrLineEndings = errors.New("lines end in CR; save the file with LF or CRLF line endings")
+
 // RecordError reports one unusable record. The next Read continues after it.
 type RecordError struct {
 	LineNumber int

@@ -111,3 +111,9 @@ func TestReadReportsTruncatedGzip(t *testing.T) {
 
 	assert.ErrorIs(t, err, io.ErrUnexpectedEOF)
 }
+
+func TestReadRejectsBareCarriageReturns(t *testing.T) {
+	_, _, err := readAll(t, "code\tproduct_name\tbrands\r2001\tButter\tExamplo\r")
+
+	assert.ErrorIs(t, err, openfoodfacts.ErrLineEndings)
+}

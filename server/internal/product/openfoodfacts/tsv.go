@@ -12,6 +12,9 @@ type header struct {
 }
 
 func parseHeader(line string) (header, error) {
+	if strings.Contains(line, "\r") {
+		return header{}, ErrLineEndings
+	}
 	names := strings.Split(line, "\t")
 	indexByName := make(map[string]int, len(names))
 	for index := range names {

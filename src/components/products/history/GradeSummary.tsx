@@ -87,8 +87,7 @@ export function GradeFilterCard({
       </Text>
       <Text variant="small" color="textMuted">
         {joinDetails([
-          lightShare !== null &&
-            t('products.history.lightShare', { share: formatPercent(lightShare) }),
+          lightShare > 0 && t('products.history.lightShare', { share: formatPercent(lightShare) }),
           t('products.history.gradeHint'),
         ])}
       </Text>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -11,7 +11,7 @@ import { createThemedStyles } from '@/theme';
 import { openProduct } from '../navigation';
 import { ProductRow } from '../ProductRow';
 
-export const SOURCE_ICONS = { barcode: 'barcode-outline', search: 'search-outline' } as const;
+const SOURCE_ICONS = { barcode: 'barcode-outline', search: 'search-outline' } as const;
 
 interface ScanRowProps {
   scan: ScanRecord;
@@ -25,6 +25,8 @@ export function ScanRow({ scan, onAdd, onDelete, onOpenMenu }: ScanRowProps): Re
   const styles = useStyles();
   const { formatBrand, formatSubtitle } = useProductText();
   const { product, source, scanCount } = scan;
+  // The release that ends a swipe, and the tap that closes the actions, must not open the product.
+  const isSwipedRef = useRef(false);
 
   // Screen readers reach these actions through the history screen's menu.
   const renderActions = (
@@ -67,13 +69,18 @@ export function ScanRow({ scan, onAdd, onDelete, onOpenMenu }: ScanRowProps): Re
     </>
   );
   return (
-    <Swipeable renderRightActions={renderActions} overshootRight={false}>
+    <Swipeable
+      renderRightActions={renderActions}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+      onSwipeableClose={() => (isSwipedRef.current = false)}
+    >
       <Row testID="scan-row" gap={0} style={styles.row}>
         <View style={styles.product}>
           <ProductRow
             product={product}
             subtitle={subtitle}
-            onPress={() => openProduct(product.id)}
+            onPress={() => !isSwipedRef.current && openProduct(product.id)}
           />
         </View>
         {onOpenMenu && (
