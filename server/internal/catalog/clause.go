@@ -83,6 +83,9 @@ func (m *matcher) matchClause(words []word) head {
 	if len(words) > 2 && words[0].text == "such" {
 		words = words[2:]
 	}
+	if reordered := m.findHeadBeforeFlavor(words); reordered.food != nil {
+		return reordered
+	}
 	splitIndex := slices.IndexFunc(words, func(current word) bool { return current.is(classConjunction | classPreposition) })
 	whole := m.findHead(words)
 	if splitIndex < 0 {

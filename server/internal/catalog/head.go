@@ -135,6 +135,29 @@ func (m *matcher) findHeadAfterBrand(words []word) head {
 	return head{}
 }
 
+// flavoredProductKeys are the English names that lists put before their flavor or source.
+var flavoredProductKeys = []string{"milk", "juice", "soup", "sauce", "oil", "jam", "yogurt", "icecream"}
+
+// findHeadBeforeFlavor reads "milk almond" and "ice cream vanilla". A plural is no flavor: "juice oranges".
+func (m *matcher) findHeadBeforeFlavor(words []word) head {
+	const maxWordCount = 3
+	if m.language != locale.English || len(words) < 2 || len(words) > maxWordCount {
+		return head{}
+	}
+	product, flavor := words[:len(words)-1], words[len(words)-1]
+	productKey := joinStems(product)
+	if !slices.Contains(flavoredProductKeys, productKey) || strings.HasSuffix(flavor.text, "s") || m.findAlias(words, locale.English) != nil {
+		return head{}
+	}
+	flavorAlias := m.findAlias([]word{flavor}, locale.English)
+	found := m.findHeadIn(joinQualifier(product, flavor, locale.English), locale.English)
+	takesAnyFlavor := productKey == "yogurt" || productKey == "icecream"
+	if flavorAlias == nil || (found.start > 0 && !takesAnyFlavor) {
+		return head{}
+	}
+	return found
+}
+
 // findAlias returns the alias in language that consists of exactly these words, or nil.
 func (m *matcher) findAlias(words []word, language locale.Language) *alias {
 	var buffer [64]byte

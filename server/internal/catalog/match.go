@@ -19,6 +19,16 @@ func (c *Catalog) Match(name string, userLocale locale.Locale) *Food {
 // MatchLine is Match with the amount as further evidence: "2 cans" of tomatoes
 // are canned, and "1 tsp" of coriander is ground.
 func (c *Catalog) MatchLine(line quantity.Line, userLocale locale.Locale) *Food {
+	if food := c.matchName(line, userLocale); food != nil {
+		return food
+	}
+	if name := getEmojiName(line.Name); name != "" {
+		return c.matchName(quantity.Line{Name: name, Amount: line.Amount}, userLocale)
+	}
+	return c.matchBeforeCapitalizedSuffix(line, userLocale)
+}
+
+func (c *Catalog) matchName(line quantity.Line, userLocale locale.Locale) *Food {
 	words := splitWords(line.Name)
 	nameMatcher := matcher{
 		index:    c.names,
@@ -81,9 +91,13 @@ func (m *matcher) isAccentedFrenchName() bool {
 	return found != nil && found.text == m.text && found.text != found.folded
 }
 
-// interpretUnknownWord reads an English participle or adverb as a preparation, and corrects any other word.
+// interpretUnknownWord expands an abbreviation, reads an English participle or
+// adverb as a preparation, and corrects any other word.
 func (m *matcher) interpretUnknownWord(unknown word) word {
 	const minParticipleLength = 6
+	if text, isAbbreviation := wordsByAbbreviation[unknown.text]; isAbbreviation {
+		return newWord(text)
+	}
 	corrected := m.index.speller.correctWord(unknown)
 	isParticiple := len(unknown.text) >= minParticipleLength && hasAnySuffix(unknown.text, "ed", "ly") && !hasAnySuffix(unknown.text, "eed", "lly")
 	if isParticiple && (!corrected.is(classCorrected) || strings.HasPrefix(unknown.text, corrected.stem)) {

@@ -120,7 +120,7 @@ var shapeWordsByUnit = map[quantity.Unit][]word{
 }
 
 // applyUnit reads "2 sheets lasagne" as lasagne sheets, "1 chicken" as a whole
-// one, and "1 cup chopped tomatoes" as fresh ones, not the canned product.
+// one, "4 steaks hachés" as patties, and "1 cup chopped tomatoes" as fresh ones.
 func (m *matcher) applyUnit(found head) head {
 	var candidates [][]word
 	for _, shape := range shapeWordsByUnit[m.amount.Unit] {
@@ -130,6 +130,9 @@ func (m *matcher) applyUnit(found head) head {
 		candidates = append(candidates,
 			joinQualifier(found.getWords(), newWord("whole"), locale.English),
 			joinQualifier(found.getWords(), newWord("entier"), locale.French))
+	}
+	if noun := found.getNoun().stem; m.isCounted() && (noun == "steak" || noun == "hamburger") && found.food.ID == "ground-beef" {
+		found.food = m.findFoodByName("beef burger")
 	}
 	if first := found.getWords()[0]; m.amount.Unit == quantity.Cup && (first.text == "chopped" || first.text == "diced") {
 		candidates = append(candidates, found.getWords()[1:])

@@ -22,11 +22,19 @@ func (m *matcher) refineFood(found head, qualifiers []word) *Food {
 	if len(others) >= 2 && others[0].stem == "cream" && others[1].text == "of" {
 		return m.findFoodByName(joinStems(found.getWords()) + " soup")
 	}
+	if isMadeOfChocolate(found, others) {
+		return m.findFoodByName("assorted chocolates")
+	}
 	found = m.applyModifier(m.applyUnit(found), others)
 	if found.food == nil {
 		return nil
 	}
 	return m.applyState(found, others)
+}
+
+// isMadeOfChocolate reports whether the head is only the shape of a sweet: "lapin en chocolat".
+func isMadeOfChocolate(found head, others []word) bool {
+	return isAnimalGroup(found.food.Group) && len(others) >= 2 && others[0].text == "en" && others[1].stem == "chocolat"
 }
 
 // extendHead joins a detached word to the head if the two form a name, as in

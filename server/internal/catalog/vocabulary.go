@@ -50,10 +50,11 @@ var classesByWord = mergeWordClasses([]classWords{
 		more each only too also if needed desired preferably ideally divided total please new young tender assorted mixed
 		red green yellow white black brown purple pink golden dark blue original classic style flavored flavoured
 		nonfat lowfat fullfat reducedfat halffat wholegrain wholemeal wholewheat unflavored prepared ready made freshly finely roughly coarsely
-		thinly thickly lightly well fairtrade x g kg ml l oz lb lbs`},
+		thinly thickly lightly well fairtrade sodium asap urgent x g kg ml l oz lb lbs`},
 	{classDescriptor, inflectFrench(`bio biologique petit grand moyen gros beau bon fin mur cru entier entiere nature
 		allege leger legere doux douce fermier fermiere local rouge vert jaune blanc blanche noir rose chaud froid tiede
-		bouillant mou extra facultatif quelque peu bien finement environ maison`) + " grosse grosses belle belles bonne le un une"},
+		bouillant mou extra facultatif quelque peu bien finement environ maison`) + " grosse grosses belle belles bonne le un une acheter racheter prendre"},
+	{classDescriptor, brandWords},
 	{classPreparation, `chopped diced sliced grated shredded crushed peeled unpeeled cubed halved quartered trimmed washed
 		rinsed drained melted softened beaten whisked sifted sieved toasted roasted grilled pitted stoned seeded deseeded
 		cored crumbled torn mashed cut packed thawed defrosted shelled deveined hulled stemmed scrubbed cleaned julienned
@@ -83,7 +84,8 @@ var classesByWord = mergeWordClasses([]classWords{
 		hand face facial body hair lip shave nappy diaper sun tanning bath shower massage essential scented scent
 		motor engine bike cleaning laundry dishwasher washing distilled plastic toy fake grass teatree eucalyptus castor moulea
 		solaire demaquillant hydratant hydratante corporel corps visage main levre raser bain douche essentielle moteur
-		toux menager javel toilette linge vaisselle demineralisee`) + " cheveux"},
+		toux menager javel toilette linge vaisselle demineralisee
+		pin arrosoir lavement vidange deneigement modeler fixe patafix boitea`) + " cheveux"},
 })
 
 // state is the form in which a food is bought, which can make it another catalog entry.
@@ -135,15 +137,34 @@ var compoundsByWords = map[[2]string]string{
 	{"plant", "based"}: "plantbased", {"dairy", "free"}: "dairyfree", {"non", "dairy"}: "nondairy", {"meat", "free"}: "meatfree",
 	{"sans", "viande"}: "meatfree", {"sun", "dried"}: "sundried", {"bone", "in"}: "bonein",
 	{"low", "fat"}: "lowfat", {"full", "fat"}: "fullfat", {"reduced", "fat"}: "reducedfat", {"half", "fat"}: "halffat",
-	{"black", "eye"}: "blackeyed", {"tea", "tree"}: "teatree", {"moule", "a"}: "moulea",
+	{"black", "eye"}: "blackeyed", {"tea", "tree"}: "teatree", {"moule", "a"}: "moulea", {"boite", "a"}: "boitea",
 }
+
+// brandWords are the words of common retailers and grocery brands, which can stand on either side of a name.
+const brandWords = `aldi lidl costco kirkland walmart target kroger safeway publix wegmans albertsons trader joe joes sams
+	tesco sainsbury sainsburys asda morrisons waitrose coop ocado loblaws sobeys metro iga provigo superstore
+	carrefour leclerc auchan intermarche monoprix franprix picard biocoop
+	heinz kraft nestle danone yoplait chobani fage activia muller arla lurpak kerrygold anchor tillamook sargento lactel
+	lavazza illy folgers starbucks kenco lipton twinings tetley barilla panzani lustucru kellogg kelloggs quaker
+	warburtons hovis kingsmill hellmann hellmanns campbell campbells tropicana oatly alpro silk tyson perdue
+	cadbury lindt milka walkers lays mccain bonduelle herta bertolli`
+
+// wordsByAbbreviation holds the shortened words of handwritten lists.
+var wordsByAbbreviation = invertWordLists(map[string]string{
+	"chicken": "chx chix chkn ckn", "ground": "gr grd grnd", "tomatoes": "tom toms", "cucumbers": "cuke cukes",
+	"zucchini": "zuke zukes zucc", "broccoli": "broc brocc", "cauliflower": "cauli", "mushrooms": "shrooms mushies",
+	"strawberries": "strawbs", "mozzarella": "mozz", "margarine": "marg", "spaghetti": "spag", "yogurt": "yog",
+	"chocolate": "choc chocs choccy", "biscuits": "biccies bickies", "frozen": "frz frzn", "organic": "org",
+	"chocolat": "choco", "champignons": "champi champis", "clementines": "clem clems", "fromage": "frometon",
+	"saucisson": "sauciflard",
+})
 
 // toolVerbs start the French name of a tool for a food: "presse-ail", "grille-pain".
 var toolVerbs = strings.Fields("coupe presse porte casse vide ouvre chauffe grille lave tire hache moulin rape cuit pese")
 
 // correctlySpelledWords are one edit away from a catalog word, and are no typing errors.
 var correctlySpelledWords = strings.Fields(`batter better bitter button paste party flower floor toaster roaster grater
-	cooker heater beater timer liner cable table stamp beads beach brand break broom chain chair chart cheap cheer chess
+	cooker maker heater beater timer liner cable table stamp beads beach brand break broom chain chair chart cheap cheer chess
 	close cloth clover cover paint pants paper plate plant planter poster stick store string sweet sweat sheet shirt
 	spare spike spade sauna scale money honor cress dress wafer waiter winter loose lease match march peace pearl pecks
 	salon salve creak crime batch belt buffer butler mixer mouse house purse pouch juicer peeler slicer steamer dinner

@@ -62,7 +62,7 @@ func TestEstimateTextConvertsAmountToMass(t *testing.T) {
 }
 
 func TestEstimateTextAssumesTypicalPackageWithoutMass(t *testing.T) {
-	for text, expectedKg := range map[string]float64{"ground beef": 0.5, "2 pasta": 1, "2 packs butter": 0.5} {
+	for text, expectedKg := range map[string]float64{"ground beef": 0.5, "2 pasta": 1, "2 packs butter": 0.5, "cola 12 pack": 4.2} {
 		t.Run(text, func(t *testing.T) {
 			figures := estimateItem("en-US", text).Figures
 

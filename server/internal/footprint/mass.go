@@ -37,7 +37,17 @@ func GetMass(food *catalog.Food, amount quantity.Amount, region string) Mass {
 	if grams, isKnown := getGrams(food, amount, region); isKnown {
 		return Mass{Kg: grams / 1000}
 	}
-	return Mass{Kg: amount.GetCount() * food.PackageGrams / 1000, IsAssumed: true}
+	return Mass{Kg: amount.GetCount() * getAssumedUnitGrams(food, amount) / 1000, IsAssumed: true}
+}
+
+// getAssumedUnitGrams returns the typical package, or a can for a multipack of a drink: "cola 12 pack".
+func getAssumedUnitGrams(food *catalog.Food, amount quantity.Amount) float64 {
+	const minMultipackCount = 8
+	isMultipack := food.Group == catalog.GroupBeverage && amount.Unit == quantity.NoUnit && amount.Quantity >= minMultipackCount
+	if canGrams := food.UnitGrams[quantity.Can]; isMultipack && canGrams > 0 {
+		return canGrams
+	}
+	return food.PackageGrams
 }
 
 func getGrams(food *catalog.Food, amount quantity.Amount, region string) (float64, bool) {

@@ -30,6 +30,10 @@ func Parse(text string, userLocale locale.Locale) Line {
 	cleaned := cleanLine(text)
 	lineParser := parser{line: cleaned, tokens: tokenize(cleaned), locale: userLocale}
 	line := lineParser.parseLine()
+	if line.Name == "" && !line.Amount.IsZero() {
+		// In "🥑 x3" the emoji that was removed as a marker is the name.
+		line.Name = strings.Map(keepEmoji, markerPattern.FindString(strings.TrimSpace(text)))
+	}
 	hasQuantity := line.Amount.Quantity > 0
 	line.Amount.Quantity = roundQuantity(line.Amount.Quantity)
 	line.Amount.PackageSize.Quantity = roundQuantity(line.Amount.PackageSize.Quantity)
@@ -40,6 +44,20 @@ func Parse(text string, userLocale locale.Locale) Line {
 		line.Amount.PackageSize = Size{}
 	}
 	return line
+}
+
+// HasOutOfRangeSize reports whether a name that Parse returned starts or ends
+// with a mass or volume that is 0 or above MaxQuantity, as in "0 kg rice".
+func HasOutOfRangeSize(name string, userLocale locale.Locale) bool {
+	cleaned := cleanLine(name)
+	p := parser{line: cleaned, tokens: tokenize(cleaned), locale: userLocale}
+	return slices.ContainsFunc([]int{0, len(p.tokens) - 2}, func(index int) bool {
+		if p.getToken(index).kind != kindDigits || p.getText(index-1) == "/" {
+			return false
+		}
+		value, next := p.readDecimal(index)
+		return unitsByWord[p.getText(next)].IsMeasure() && (value == 0 || value > MaxQuantity)
+	})
 }
 
 func (p *parser) parseLine() Line {
@@ -177,7 +195,8 @@ func (p *parser) readLaterAmount(index int) (amount parsedAmount, next int) {
 		return parsedAmount{}, index
 	}
 	previous := p.getToken(index - 1)
-	if previous.kind == kindDigits || (labelWords[previous.text] && previous.kind == kindSymbol) {
+	followsRatio := p.getText(index-2) == "/"
+	if (previous.kind == kindDigits && !followsRatio) || (labelWords[previous.text] && previous.kind == kindSymbol) {
 		return parsedAmount{}, index
 	}
 	amount, next = p.readAmount(index)

@@ -272,3 +272,19 @@ func TestParseRemovesListMarkersAndSpaces(t *testing.T) {
 		{"- [ ] ", "", 0, NoUnit},
 	})
 }
+
+func TestParseKeepsEmojiThatIsTheName(t *testing.T) {
+	assertParses(t, american, []parseCase{{"🥑 x3", "🥑", 3, NoUnit}, {"- 🥛 2 L", "🥛", 2, Liter}})
+}
+
+func TestParseReadsSizeAfterRatio(t *testing.T) {
+	assertParses(t, american, []parseCase{{"ground beef 80/20 2lb", "ground beef 80/20", 2, Pound}})
+}
+
+func TestHasOutOfRangeSizeFindsZeroAndOversizedMeasures(t *testing.T) {
+	for name, expected := range map[string]bool{
+		"0 kg rice": true, "rice 0g": true, "rice 999999 kg": true, "00 flour": false, "0% yogurt": false, "1/0 cup rice": false, "": false,
+	} {
+		assert.Equal(t, expected, HasOutOfRangeSize(name, american), name)
+	}
+}

@@ -80,6 +80,13 @@ func isEmoji(character rune) bool {
 	return character >= firstPictograph
 }
 
+func keepEmoji(character rune) rune {
+	if isEmoji(character) {
+		return character
+	}
+	return -1
+}
+
 // tokenize splits a line that cleanLine returned.
 func tokenize(line string) []token {
 	tokens := make([]token, 0, strings.Count(line, " ")*3/2+4)

@@ -15,6 +15,7 @@
 
 - id: milk-chocolate
   en: [Milk chocolate, chocolate, chocolate bar]
+  gb: [Milk chocolate, dairy milk]
   fr: [Chocolat au lait, chocolat, tablette de chocolat]
   family: chocolate
   aisle: snacks
@@ -547,9 +548,9 @@
   categoryTags: ['en:candies']
 
 - id: gummy-candy
-  en: [Gummy candy, gummy bears, gummies, jelly beans, wine gums, jelly babies, fruit snacks, haribo, gummy worms, gumdrops]
+  en: [Gummy candy, gummy bears, gummies, jelly beans, wine gums, jelly babies, fruit snacks, haribo, gummy worms, gumdrops, swedish fish]
   gb: [Jelly sweets]
-  fr: [Bonbons gélifiés, jujubes, oursons gélifiés]
+  fr: [Bonbons gélifiés, jujubes, oursons gélifiés, fraises Tagada]
   family: candy
   aisle: snacks
   illustration: candy
@@ -564,7 +565,7 @@
 - id: hard-candy
   en: [Hard candy, lollipop, boiled sweets, candy cane, peppermint candy, breath mints, mints]
   gb: [Boiled sweets]
-  fr: [Sucettes, bonbons durs, suçon, pastilles, bonbons à la menthe]
+  fr: [Sucettes, bonbons durs, suçon, pastilles, bonbons à la menthe, sucre d’orge]
   family: candy
   aisle: snacks
   illustration: lollipop

@@ -298,7 +298,7 @@
   swaps: white-fish
 
 - id: salt-cod
-  en: [Salt cod, bacalao, saltfish, salted cod]
+  en: [Salt cod, bacalao, saltfish, salted cod, dried fish]
   fr: [Morue salée, morue]
   family: white-fish
   aisle: meat_fish
@@ -668,9 +668,9 @@
     - en:semi-preserved-anchovy-in-salt
 
 - id: canned-tuna
-  en: [Canned tuna, tuna, tuna fish, tuna in water, tuna chunk, albacore tuna, tuna in brine, chunk light tuna]
+  en: [Canned tuna, tuna, tuna fish, tuna in water, tuna chunk, albacore tuna, tuna in brine, chunk light tuna, canned fish]
   gb: [Tinned tuna]
-  fr: [Thon en conserve, thon, thon en boîte, thon au naturel, miettes de thon]
+  fr: [Thon en conserve, thon, thon en boîte, thon au naturel, miettes de thon, poisson en conserve]
   family: canned-tuna
   aisle: pantry
   illustration: canned-food

@@ -962,7 +962,7 @@
 
 - id: fruit-compote
   en: [Fruit compote, compote, fruit puree, fruit pouch, fruit cup, mango puree, mango pulp]
-  fr: [Compote, compote de fruits, purée de fruits, compote à boire, gourde de compote]
+  fr: [Compote, compote de fruits, purée de fruits, compote à boire, gourde de compote, pom’potes]
   family: canned-fruit
   aisle: pantry
   illustration: red-apple

@@ -1011,7 +1011,7 @@
 
 - id: bread
   en: [Bread, white bread, sandwich bread, sliced bread, loaf, toast, sandwich loaf, white loaf, toastie bread, texas toast, potato bread]
-  fr: [Pain de mie, pain tranché, pain blanc, pain à sandwich, toast]
+  fr: [Pain de mie, pain tranché, pain blanc, pain à sandwich, toast, PDM]
   family: bread
   aisle: bakery
   illustration: bread
@@ -1616,7 +1616,7 @@
   categoryTags: ['en:appetizers', 'en:crackers-appetizers', 'en:plain-salty-snacks', 'en:salty-snacks', 'en:salty-snacks-with-reduced-fat', 'en:stacked-extruded-potato-crisps', 'en:wheat-crackers']
 
 - id: cheese-cracker
-  en: [Cheese crackers, goldfish cracker, cheez-it, cheese straw, cheese biscuit]
+  en: [Cheese crackers, goldfish cracker, cheez-it, cheese straw, cheese biscuit, goldfish]
   fr: [Crackers au fromage, craquelins au fromage]
   family: savoury-snack
   aisle: snacks

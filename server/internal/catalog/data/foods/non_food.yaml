@@ -1,5 +1,5 @@
 - id: toilet-paper
-  en: [Toilet paper, toilet roll, loo roll, bath tissue, toilet tissue, tp, bathroom tissue, loo paper]
+  en: [Toilet paper, toilet roll, loo roll, bath tissue, toilet tissue, tp, bathroom tissue, loo paper, bog roll, bog paper]
   gb: [Toilet roll]
   fr: [Papier toilette, papier hygiénique, papier de toilette, PQ, papier WC]
   family: toilet-paper
@@ -692,7 +692,7 @@
 
 - id: perfume
   en: [Perfume, cologne, aftershave]
-  fr: [Parfum, eau de toilette, après-rasage]
+  fr: [Parfum, eau de toilette, après-rasage, eau de parfum, eau de Cologne]
   family: skin-care
   aisle: personal_care
   illustration: lotion-bottle

@@ -433,8 +433,8 @@
   swaps: ham
 
 - id: luncheon-meat
-  en: [Luncheon meat, spam, canned ham]
-  fr: [Jambon en conserve]
+  en: [Luncheon meat, spam, canned ham, canned meat]
+  fr: [Jambon en conserve, viande en conserve]
   family: ham
   aisle: pantry
   illustration: canned-food

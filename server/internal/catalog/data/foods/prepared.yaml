@@ -687,7 +687,7 @@
     - en:tuna-sushis
 
 - id: macaroni-and-cheese
-  en: [Macaroni and cheese, mac and cheese, mac n cheese, mac & cheese, kraft dinner, pasta bake]
+  en: [Macaroni and cheese, mac and cheese, mac n cheese, mac & cheese, kraft dinner, pasta bake, KD]
   gb: [Macaroni cheese]
   fr: [Gratin de pâtes, macaroni au fromage]
   family: pasta-meal
