@@ -30,6 +30,10 @@ paths:
         The last write wins for each of three fields: name with food and product, quantity with
         unit, and purchased. Equal times are decided by value, so a client gives its own writes
         increasing times. A write that loses still succeeds. A deleted item stays deleted.
+
+        A member's check-off or uncheck succeeds on a deleted list too. If the caller can no longer
+        reach the item, a check-off with `seen` writes a purchase of theirs outside any list. Both
+        return the item as deleted.
       requestBody:
         required: true
         content:
@@ -202,7 +206,8 @@ components:
     SeenItem:
       description: |
         The item as the shopper saw it, sent with `purchased: true`; it becomes the purchase.
-        Omit it while the shopper's own add or edit of the item is still pending.
+        Omit it while the shopper's own add or edit of the item is still pending. The purchase is then
+        the item without the changes that other members made after `changedAt`.
       type: object
       required: [name, quantity, unit, foodId, productId]
       properties:

@@ -139,9 +139,10 @@ func normalizeText(text string) string {
 	return strings.Join(strings.FieldsFunc(text, isSeparator), " ")
 }
 
+// normalizeName returns errInvalid for a name that is too long or has no visible character.
 func normalizeName(text string, maxLength int, errInvalid error) (string, error) {
 	name := normalizeText(text)
-	if name == "" || utf8.RuneCountInString(name) > maxLength {
+	if !strings.ContainsFunc(name, unicode.IsGraphic) || utf8.RuneCountInString(name) > maxLength {
 		return "", errInvalid
 	}
 	return name, nil

@@ -57,6 +57,9 @@ func (s *Service) RestoreHiddenSwap(ctx context.Context, user account.User, key 
 
 func (s *Service) changeHiddenSwaps(ctx context.Context, user account.User, statement string, values ...any) error {
 	return s.database.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := lockUser(tx, user.ID); err != nil {
+			return err
+		}
 		if err := tx.Exec(statement, values...).Error; err != nil {
 			return fmt.Errorf("change hidden swaps: %w", err)
 		}

@@ -52,25 +52,20 @@ func (s *Service) BuyAgain(ctx context.Context, user account.User, source ItemKe
 func (s *Service) insertItem(
 	ctx context.Context, user account.User, key ItemKey, write Write, getContent func(*mutation) (content, error),
 ) (Item, error) {
-	var item *itemRow
-	err := s.mutateList(ctx, user, key.ListID, Write{ChangedAt: write.ChangedAt}, func(m *mutation) (err error) {
-		if item, err = m.getItem(key.ItemID); !errors.Is(err, ErrItemNotFound) {
-			return err
+	return s.writeItem(ctx, user, key.ListID, Write{ChangedAt: write.ChangedAt}, func(m *mutation) (*itemRow, error) {
+		if item, err := m.getItem(key.ItemID); !errors.Is(err, ErrItemNotFound) {
+			return item, err
 		}
 		if err := m.checkItemLimit(1); err != nil {
-			return err
+			return nil, err
 		}
 		itemContent, err := getContent(m)
 		if err != nil {
-			return err
+			return nil, err
 		}
-		item = m.newItem(key.ItemID, itemContent)
-		return m.saveItems(item)
+		item := m.newItem(key.ItemID, itemContent)
+		return item, m.saveItems(item)
 	})
-	if err != nil {
-		return Item{}, err
-	}
-	return s.toItem(item), nil
 }
 
 // parseNewItem leaves FoodID empty if the name still has to be matched.
@@ -82,6 +77,9 @@ func (s *Service) parseNewItem(ctx context.Context, user account.User, newItem N
 	var result content
 	if product == nil {
 		line := quantity.Parse(normalizeText(newItem.Text), user.GetLocale())
+		if line.Amount.IsZero() && quantity.HasOutOfRangeSize(line.Name, user.GetLocale()) {
+			return content{}, ErrInvalidQuantity
+		}
 		result = newContent(line.Name, "", line.Amount, user.Region)
 	} else {
 		onePackage := quantity.Amount{Quantity: 1, Unit: quantity.Package}

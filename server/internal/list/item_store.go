@@ -19,6 +19,9 @@ func findItems(tx *gorm.DB, listID uuid.UUID, condition string, values ...any) (
 	if len(items) == 0 {
 		return nil, nil
 	}
+	for _, item := range items {
+		item.storedContent = item.Content
+	}
 	var swaps []*swapRow
 	err := tx.Where("removed_at IS NULL AND item_id IN (?)", selectItems().Select("id")).Order("sequence").Find(&swaps).Error
 	if err != nil {
@@ -74,7 +77,7 @@ func (m *mutation) checkItemLimit(addedCount int) error {
 	return nil
 }
 
-// saveItems writes items and their swaps in at most four statements.
+// saveItems writes items, their swaps and their revisions in at most five statements.
 func (m *mutation) saveItems(items ...*itemRow) error {
 	var swaps []*swapRow
 	for _, item := range items {
@@ -86,7 +89,7 @@ func (m *mutation) saveItems(items ...*itemRow) error {
 	if err := saveRows(m.tx, swaps, func(swap *swapRow) bool { return swap.isNew }); err != nil {
 		return fmt.Errorf("save swaps: %w", err)
 	}
-	return nil
+	return m.saveRevisions(items)
 }
 
 // saveRows inserts new rows apart from the upsert of the others, so that a

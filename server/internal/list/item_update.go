@@ -2,6 +2,7 @@ package list
 
 import (
 	"context"
+	"errors"
 
 	"punnet/server/internal/account"
 	"punnet/server/internal/quantity"
@@ -21,11 +22,12 @@ type ItemUpdate struct {
 	// Unit is "" for a count.
 	Unit      *string
 	Purchased *bool
-	// Seen is the item as the shopper saw it when checking it. Nil means as it is stored.
+	// Seen is the item as the shopper saw it when checking it. Nil means as it was at the time of the write.
 	Seen *SeenItem
 }
 
 // UpdateItem applies the fields of update that are later than the stored ones. A deleted item stays deleted.
+// A check-off writes its purchase even if the list was deleted meanwhile.
 func (s *Service) UpdateItem(ctx context.Context, user account.User, key ItemKey, update ItemUpdate, write Write) (Item, error) {
 	if err := s.normalizeItemUpdate(user, &update); err != nil {
 		return Item{}, err
@@ -34,7 +36,7 @@ func (s *Service) UpdateItem(ctx context.Context, user account.User, key ItemKey
 	if err != nil {
 		return Item{}, err
 	}
-	return s.mutateItem(ctx, user, key, write, func(m *mutation, item *itemRow) error {
+	result, err := s.mutateItem(ctx, user, key, write, func(m *mutation, item *itemRow) error {
 		// The amount comes first, because it is evidence for matching a new name.
 		edited, err := m.editIdentity(item, m.editAmount(item, update), update, product)
 		if err != nil {
@@ -53,6 +55,16 @@ func (s *Service) UpdateItem(ctx context.Context, user account.User, key ItemKey
 		}
 		return m.saveItems(item)
 	})
+	switch {
+	case update.Purchased == nil:
+		return result, err
+	case errors.Is(err, errListDeleted):
+		return result, nil
+	case errors.Is(err, ErrListNotFound), errors.Is(err, ErrItemNotFound):
+		return s.setUnlistedPurchase(ctx, user, key, update, write, err)
+	default:
+		return result, err
+	}
 }
 
 func (s *Service) normalizeItemUpdate(user account.User, update *ItemUpdate) error {

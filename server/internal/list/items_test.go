@@ -163,3 +163,19 @@ func TestGetSuggestionsListsFrequentItemsBeforeCatalog(t *testing.T) {
 	}
 	assert.Equal(t, []string{"Tofu", "candles", "Ground beef", "Rice", "Lentils", "Milk", "Ground chicken", "Leek"}, names)
 }
+
+func TestAddItemRejectsTypedQuantityOfZero(t *testing.T) {
+	f := newFixture(t)
+
+	_, err := f.service.AddItem(f.ctx, f.owner, f.listID, list.NewItem{ID: uuid.New(), Text: "rice 0 kg"}, list.Write{})
+
+	assert.ErrorIs(t, err, list.ErrInvalidQuantity)
+}
+
+func TestUpdateItemRejectsInvisibleName(t *testing.T) {
+	f := newFixture(t)
+
+	_, err := f.service.UpdateItem(f.ctx, f.owner, f.addItem("rice"), list.ItemUpdate{Name: new("\u200b")}, list.Write{})
+
+	assert.ErrorIs(t, err, list.ErrInvalidItemName)
+}

@@ -25,6 +25,9 @@ func (s *Service) CreateList(ctx context.Context, user account.User, listID uuid
 	}
 	now := s.clock.Now()
 	err = s.database.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := lockUser(tx, user.ID); err != nil {
+			return err
+		}
 		list := listRow{ID: listID, OwnerID: user.ID, Name: name, Version: 1, CreatedAt: now, UpdatedAt: now}
 		result := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&list)
 		if result.Error != nil {

@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"punnet/server/internal/account"
+	"punnet/server/internal/auth"
 )
 
 // mutation is one write in progress, in a transaction that holds the lock on its list.
@@ -29,41 +30,65 @@ type mutation struct {
 	isAccessChanged bool
 }
 
-// memberListQuery takes a list id and a user id, and finds the list if the user may access it.
-const memberListQuery = `
+// Both queries take a list id and a user id. membershipQuery finds the list if the user is
+// a member, even after its deletion; memberListQuery finds it if the user may access it.
+const (
+	membershipQuery = `
 	FROM lists JOIN list_members ON list_members.list_id = lists.id
-	WHERE lists.id = ? AND lists.deleted_at IS NULL
-	  AND list_members.user_id = ? AND list_members.left_at IS NULL`
+	WHERE lists.id = ? AND list_members.user_id = ? AND list_members.left_at IS NULL`
+	memberListQuery = membershipQuery + " AND lists.deleted_at IS NULL"
+)
+
+// errListDeleted reports an item write that was stored on a deleted list.
+var errListDeleted = fmt.Errorf("item write stored on a deleted list: %w", ErrListNotFound)
 
 // mutateList runs apply on a list that user is a member of, unless write is a replay.
 func (s *Service) mutateList(ctx context.Context, user account.User, listID uuid.UUID, write Write, apply func(*mutation) error) error {
 	return s.runMutation(ctx, user, write, func(m *mutation) error {
-		if err := m.lockMemberList(listID, write.MutationID); err != nil || m.isReplay {
+		if err := m.lockMemberList(memberListQuery, listID, write.MutationID); err != nil || m.isReplay {
 			return err
 		}
 		return apply(m)
 	})
 }
 
-// mutateItem is mutateList for one item, deleted or not. It returns the item as it is afterwards.
+// mutateItem runs apply on one item, deleted or not, unless write is a replay. It returns as writeItem does.
 func (s *Service) mutateItem(
 	ctx context.Context, user account.User, key ItemKey, write Write, apply func(*mutation, *itemRow) error,
 ) (Item, error) {
-	var result Item
-	err := s.runMutation(ctx, user, write, func(m *mutation) error {
-		if err := m.lockMemberList(key.ListID, write.MutationID); err != nil {
+	return s.writeItem(ctx, user, key.ListID, write, func(m *mutation) (*itemRow, error) {
+		item, err := m.getItem(key.ItemID)
+		if err != nil || m.isReplay {
+			return item, err
+		}
+		return item, apply(m, item)
+	})
+}
+
+// writeItem returns the item that apply wrote. On a deleted list it commits the write too, because a
+// check-off later in the same offline queue depends on it, and returns the item with errListDeleted.
+func (s *Service) writeItem(
+	ctx context.Context, user account.User, listID uuid.UUID, write Write, apply func(*mutation) (*itemRow, error),
+) (Item, error) {
+	var row *itemRow
+	var isListDeleted bool
+	err := s.runMutation(ctx, user, write, func(m *mutation) (err error) {
+		if err := m.lockMemberList(membershipQuery, listID, write.MutationID); err != nil {
 			return err
 		}
-		item, err := m.getItem(key.ItemID)
-		if err == nil && !m.isReplay {
-			err = apply(m, item)
-		}
-		if err == nil {
-			result = s.toItem(item)
-		}
+		isListDeleted = m.list.DeletedAt != nil
+		row, err = apply(m)
 		return err
 	})
-	return result, err
+	if err != nil {
+		return Item{}, err
+	}
+	item := s.toItem(row)
+	if isListDeleted {
+		item.IsDeleted = true
+		return item, errListDeleted
+	}
+	return item, nil
 }
 
 // runMutation runs apply, which must lock a list, in a transaction. If apply
@@ -72,10 +97,14 @@ func (s *Service) runMutation(ctx context.Context, user account.User, write Writ
 	m := &mutation{service: s, user: user, now: s.clock.Now(), hasClientTime: write.ChangedAt != nil}
 	m.changedAt = m.now
 	if m.hasClientTime && write.ChangedAt.Before(m.now) {
-		m.changedAt = write.ChangedAt.UTC().Truncate(time.Microsecond)
+		// The lower bound is the Unix epoch, since JSON cannot encode a year before 0.
+		m.changedAt = time.UnixMicro(max(write.ChangedAt.UnixMicro(), 0)).UTC()
 	}
 	err := s.database.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		m.tx = tx
+		if err := lockUser(tx, user.ID); err != nil {
+			return err
+		}
 		if err := apply(m); err != nil || !m.isChanged {
 			return err
 		}
@@ -96,9 +125,15 @@ func (s *Service) runMutation(ctx context.Context, user account.User, write Writ
 	return nil
 }
 
+// lockUser waits for a concurrent deletion of the user's account, and fails after one. Call it before
+// locking a list: the deletion locks the user and then the lists, and the opposite order deadlocks.
+func lockUser(tx *gorm.DB, userID uuid.UUID) error {
+	return takeRow(tx.Raw("SELECT id FROM users WHERE id = ? FOR KEY SHARE", userID), &account.User{}, auth.ErrNotSignedIn)
+}
+
 // lockMemberList locks the membership row too, so that a write that waited behind the user's removal fails.
-func (m *mutation) lockMemberList(listID uuid.UUID, mutationID *uuid.UUID) error {
-	err := m.lockList("SELECT lists.* "+memberListQuery, listID, m.user.ID)
+func (m *mutation) lockMemberList(query string, listID uuid.UUID, mutationID *uuid.UUID) error {
+	err := m.lockList("SELECT lists.* "+query, listID, m.user.ID)
 	if err != nil || mutationID == nil {
 		return err
 	}

@@ -50,11 +50,15 @@ func (m *mutation) setPurchased(item *itemRow, isPurchased bool, seen *SeenItem)
 	if item.PurchaseID == nil {
 		item.PurchaseID = new(uuid.New())
 	}
-	item.PurchasedAt, item.PurchasedBy = new(m.changedAt), buyerID
-	if m.now.Sub(m.changedAt) > maxTapAge {
-		item.PurchasedAt = new(m.now)
-	}
+	item.PurchasedAt, item.PurchasedBy = new(m.getTapTime()), buyerID
 	return m.savePurchase(item, bought)
+}
+
+func (m *mutation) getTapTime() time.Time {
+	if m.now.Sub(m.changedAt) > maxTapAge {
+		return m.now
+	}
+	return m.changedAt
 }
 
 // getBuyerKey sorts an uncheck before any check-off.
@@ -92,7 +96,7 @@ func (m *mutation) uncheckItem(item *itemRow, deletesPurchase bool) error {
 // resolveSeenItem completes seen with the package size and region of the version of item that it describes.
 func (m *mutation) resolveSeenItem(item *itemRow, seen *SeenItem) (content, error) {
 	if seen == nil {
-		return item.Content, nil
+		return m.findContentAtTap(item)
 	}
 	name, errName := normalizeName(seen.Name, MaxItemNameLength, ErrInvalidItemName)
 	unit, errUnit := parseUnit(seen.Unit, m.user.GetLocale())
@@ -122,7 +126,7 @@ func (m *mutation) resolveSeenItem(item *itemRow, seen *SeenItem) (content, erro
 func (m *mutation) savePurchase(item *itemRow, bought content) error {
 	purchase := purchaseRow{
 		ID:          *item.PurchaseID,
-		ListID:      &item.ListID,
+		ListID:      toNullable(item.ListID),
 		UserID:      item.PurchasedBy,
 		PurchasedAt: *item.PurchasedAt,
 		Name:        bought.Name,

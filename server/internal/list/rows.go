@@ -44,7 +44,9 @@ type itemRow struct {
 
 	// swaps is ordered oldest first. It keeps those removed by the current mutation until they are saved.
 	swaps []*swapRow
-	isNew bool
+	// storedContent is Content as the table holds it.
+	storedContent content
+	isNew         bool
 }
 
 func (itemRow) TableName() string { return "list_items" }

@@ -34,14 +34,19 @@ func (s *Service) SearchFoods(user account.User, query string, limit int) []*cat
 }
 
 // GetSuggestions returns every name to suggest, so that the app can filter them offline.
+// It omits the lists that the user left, whose members can still rename the items.
 func (s *Service) GetSuggestions(ctx context.Context, user account.User) (Suggestions, error) {
 	var earlierItems []struct{ Name, FoodID string }
 	err := s.database.WithContext(ctx).Raw(`
 		SELECT (array_agg(name ORDER BY sequence DESC))[1] AS name, (array_agg(food_id ORDER BY sequence DESC))[1] AS food_id
-		FROM (SELECT name, food_id, sequence FROM list_items WHERE added_by = ? ORDER BY sequence DESC LIMIT ?) AS latest
+		FROM (
+			SELECT name, food_id, sequence FROM list_items
+			WHERE added_by = ? AND list_id NOT IN (SELECT list_id FROM list_members WHERE user_id = ? AND left_at IS NOT NULL)
+			ORDER BY sequence DESC LIMIT ?
+		) AS latest
 		GROUP BY lower(name)
 		ORDER BY count(*) DESC, max(sequence) DESC
-		LIMIT ?`, user.ID, suggestionSourceItemCount, maxEarlierSuggestionCount).Find(&earlierItems).Error
+		LIMIT ?`, user.ID, user.ID, suggestionSourceItemCount, maxEarlierSuggestionCount).Find(&earlierItems).Error
 	if err != nil {
 		return Suggestions{}, fmt.Errorf("find earlier items: %w", err)
 	}

@@ -117,3 +117,13 @@ func TestItemConvergesInAnyOrderOfArrival(t *testing.T) {
 		assert.Equal(t, applyEdits(edits), applyEdits(reordered))
 	})
 }
+
+func TestWriteBeforeUnixEpochIsDatedAtEpoch(t *testing.T) {
+	f := newFixture(t)
+	write := list.Write{ChangedAt: new(time.Date(-1, time.December, 31, 23, 0, 0, 0, time.UTC))}
+
+	item, err := f.service.AddItem(f.ctx, f.owner, f.listID, list.NewItem{ID: uuid.New(), Text: "rice"}, write)
+
+	require.NoError(t, err)
+	assert.Equal(t, time.Date(1970, time.January, 1, 0, 0, 0, 0, time.UTC), item.CreatedAt)
+}

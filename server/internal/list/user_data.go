@@ -40,12 +40,13 @@ func (s *Service) DeleteUserData(ctx context.Context, tx *gorm.DB, userID uuid.U
 	}, sql.Named("user", userID))
 }
 
-// DeleteExpired deletes old invites, mutation ids and tombstones, and the items of long-deleted lists.
+// DeleteExpired deletes old invites, mutation ids, revisions and tombstones, and the items of long-deleted lists.
 func (s *Service) DeleteExpired(ctx context.Context) error {
 	now := s.clock.Now()
 	return executeStatements(s.database.WithContext(ctx), []string{
 		"DELETE FROM invites WHERE expires_at < @inviteCutoff",
 		"DELETE FROM list_mutations WHERE created_at < @replayCutoff",
+		"DELETE FROM item_revisions WHERE replaced_at < @replayCutoff",
 		"DELETE FROM list_items WHERE is_deleted AND deleted_changed_at < @replayCutoff",
 		"DELETE FROM list_items WHERE list_id IN (SELECT id FROM lists WHERE deleted_at < @replayCutoff)",
 		"DELETE FROM swaps WHERE purchase_id IS NULL AND (item_id IS NULL OR removed_at < @replayCutoff)",

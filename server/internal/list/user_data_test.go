@@ -5,12 +5,14 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
 	"punnet/server/internal/account"
 	"punnet/server/internal/list"
+	"punnet/server/internal/userdata"
 )
 
 var (
@@ -137,4 +139,32 @@ func TestExportUserDataHoldsOwnPurchasesOnly(t *testing.T) {
 	require.NoError(t, json.Unmarshal(data.(json.RawMessage), &export))
 	assert.Equal(t, []named{{"Weekly shop"}}, export.Lists)
 	assert.Equal(t, []named{{"rice"}}, export.Purchases)
+}
+
+func TestAccountDeletionDoesNotDeadlockWithUsersWrites(t *testing.T) {
+	f := newFixture(t)
+	userData := userdata.Service{Database: f.database, DeletionSteps: []userdata.DeletionStep{f.service.DeleteUserData}, OnDeleted: func(uuid.UUID) {}}
+
+	counts := runConcurrently(30, func(index int) error {
+		if index == 15 {
+			return userData.DeleteUser(f.ctx, f.partner.ID)
+		}
+		_, err := f.service.AddItem(f.ctx, f.partner, f.listID, list.NewItem{ID: uuid.New(), Text: "rice"}, list.Write{})
+		return err
+	})
+
+	assert.Equal(t, 30, counts[""]+counts["not_signed_in"], counts)
+}
+
+func TestFormerMembersSuggestionsOmitLaterRename(t *testing.T) {
+	f := newFixture(t)
+	item, err := f.service.AddItem(f.ctx, f.partner, f.listID, list.NewItem{ID: uuid.New(), Text: "rice"}, list.Write{})
+	require.NoError(t, err)
+	f.removePartner()
+	f.updateItem(list.ItemKey{ListID: f.listID, ItemID: item.ID}, list.ItemUpdate{Name: new("birthday present")})
+
+	result, err := f.service.GetSuggestions(f.ctx, f.partner)
+
+	require.NoError(t, err)
+	assert.False(t, result.Suggestions[0].IsEarlierItem)
 }
