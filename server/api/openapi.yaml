@@ -491,6 +491,15 @@ paths:
 
         increasing times. A write that loses still succeeds. A deleted item
         stays deleted.
+
+
+        A member's check-off or uncheck succeeds on a deleted list too. If the
+        caller can no longer
+
+        reach the item, a check-off with `seen` writes a purchase of theirs
+        outside any list. Both
+
+        return the item as deleted.
       requestBody:
         required: true
         content:
@@ -2570,7 +2579,9 @@ components:
         the purchase.
 
         Omit it while the shopper's own add or edit of the item is still
-        pending.
+        pending. The purchase is then
+
+        the item without the changes that other members made after `changedAt`.
       type: object
       required:
         - name
