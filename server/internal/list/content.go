@@ -124,13 +124,9 @@ func (s *Service) addAmounts(existing, added content) (content, bool) {
 		if grams == 0 {
 			return existing, false
 		}
-		sum = quantity.Amount{Quantity: math.Ceil(roundQuantity(grams)), Unit: quantity.Gram}
+		sum = quantity.Amount{Quantity: math.Ceil(quantity.Round(grams)), Unit: quantity.Gram}
 	}
 	return existing.withAmount(sum), sum.Quantity <= quantity.MaxQuantity
-}
-
-func roundQuantity(value float64) float64 {
-	return math.Round(value*1000) / 1000
 }
 
 // normalizeText collapses white space and control characters into single spaces.

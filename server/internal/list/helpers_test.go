@@ -72,7 +72,7 @@ func newFixture(t *testing.T) *fixture {
 	f.service = list.NewService(f.database, f.clock, foods, products, discardNotifier{})
 	f.owner, f.partner = f.createUser(), f.createUser()
 	f.listID = f.createList(f.owner)
-	f.join(f.partner)
+	f.joinList(f.partner)
 	return f
 }
 
@@ -94,7 +94,7 @@ func (f *fixture) createInviteCode() string {
 	return invite.Code
 }
 
-func (f *fixture) join(user account.User) {
+func (f *fixture) joinList(user account.User) {
 	_, err := f.service.JoinList(f.ctx, user, f.createInviteCode())
 	require.NoError(f.t, err)
 }

@@ -76,7 +76,7 @@ func (m *mutation) toContent(ingredient Ingredient) (content, error) {
 	var errQuantity error
 	if amount.Quantity != 0 {
 		errQuantity = validateQuantity(amount.Quantity)
-		amount.Quantity = roundQuantity(amount.Quantity)
+		amount.Quantity = quantity.Round(amount.Quantity)
 	}
 	name, errName := normalizeName(truncateItemName(ingredient.Name), MaxItemNameLength, ErrInvalidItemName)
 	err := errors.Join(errName, errQuantity, m.service.validateFoodID(ingredient.FoodID))

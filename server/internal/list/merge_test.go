@@ -11,7 +11,7 @@ import (
 	"punnet/server/internal/quantity"
 )
 
-func grams(value float64) quantity.Amount {
+func newGramAmount(value float64) quantity.Amount {
 	return quantity.Amount{Quantity: value, Unit: quantity.Gram}
 }
 
@@ -21,9 +21,9 @@ func TestMergeItemSumsAmounts(t *testing.T) {
 		target, source string
 		expected       quantity.Amount
 	}{
-		{"lentils 0.5 kg", "300 g lentils", grams(800)},
+		{"lentils 0.5 kg", "300 g lentils", newGramAmount(800)},
 		{"3 leeks", "2 leeks", quantity.Amount{Quantity: 5}},
-		{"1 can lentils", "100 g lentils", grams(500)},
+		{"1 can lentils", "100 g lentils", newGramAmount(500)},
 		{"leeks", "leeks", quantity.Amount{Quantity: 2, Unit: quantity.Package}},
 		{"2 candles", "3 Candles", quantity.Amount{Quantity: 5}},
 	}
@@ -65,25 +65,25 @@ func TestAddIngredientsMergesIntoUnpurchasedFood(t *testing.T) {
 	f := newFixture(t)
 	f.addItem("0.5 kg Lentils")
 
-	f.addIngredients(list.Ingredient{Name: "lentils", FoodID: lentils, Amount: grams(300)})
+	f.addIngredients(list.Ingredient{Name: "lentils", FoodID: lentils, Amount: newGramAmount(300)})
 
 	items := f.getList().Items
 	require.Len(t, items, 1)
-	assert.Equal(t, grams(800), items[0].Amount)
+	assert.Equal(t, newGramAmount(800), items[0].Amount)
 }
 
 func TestAddIngredientsAddsNewItemBesidePurchasedFood(t *testing.T) {
 	f := newFixture(t)
 	f.setPurchased(f.addItem("0.5 kg Lentils"), true)
 
-	f.addIngredients(list.Ingredient{Name: "lentils", FoodID: lentils, Amount: grams(300)})
+	f.addIngredients(list.Ingredient{Name: "lentils", FoodID: lentils, Amount: newGramAmount(300)})
 
-	assert.Equal(t, grams(300), f.getList().Items[1].Amount)
+	assert.Equal(t, newGramAmount(300), f.getList().Items[1].Amount)
 }
 
 func TestAddIngredientsAppliesMutationOnce(t *testing.T) {
 	f := newFixture(t)
-	mutationID, ingredients := uuid.New(), []list.Ingredient{{Name: "lentils", FoodID: lentils, Amount: grams(300)}}
+	mutationID, ingredients := uuid.New(), []list.Ingredient{{Name: "lentils", FoodID: lentils, Amount: newGramAmount(300)}}
 
 	counts := runConcurrently(5, func(int) error {
 		_, err := f.service.AddIngredients(f.ctx, f.owner, f.listID, mutationID, ingredients)
@@ -91,7 +91,7 @@ func TestAddIngredientsAppliesMutationOnce(t *testing.T) {
 	})
 
 	assert.Equal(t, map[string]int{"": 5}, counts)
-	assert.Equal(t, grams(300), f.getList().Items[0].Amount)
+	assert.Equal(t, newGramAmount(300), f.getList().Items[0].Amount)
 }
 
 func TestAddIngredientsStoresNothingPastItemLimit(t *testing.T) {
@@ -107,9 +107,9 @@ func TestAddIngredientsStoresNothingPastItemLimit(t *testing.T) {
 func TestAddIngredientsRecordsVariantSwapForItsOwnAmount(t *testing.T) {
 	f := newFixture(t)
 	key := f.addItem("lentils 750 g")
-	original := list.Ingredient{Name: "beef", FoodID: beef, Amount: grams(500)}
+	original := list.Ingredient{Name: "beef", FoodID: beef, Amount: newGramAmount(500)}
 
-	f.addIngredients(list.Ingredient{Name: "lentils", FoodID: lentils, Amount: grams(250), SwappedFrom: &original})
+	f.addIngredients(list.Ingredient{Name: "lentils", FoodID: lentils, Amount: newGramAmount(250), SwappedFrom: &original})
 	f.setPurchased(key, true)
 
 	assert.Equal(t, []purchase{newPurchase("lentils", 1, 1, 14.75)}, f.getPurchases())

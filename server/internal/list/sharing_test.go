@@ -70,7 +70,7 @@ func TestFormerMemberCanJoinAgain(t *testing.T) {
 	require.NoError(t, f.service.LeaveList(f.ctx, f.partner, f.listID))
 	require.Len(t, f.getList().FormerMembers, 1)
 
-	f.join(f.partner)
+	f.joinList(f.partner)
 
 	assert.Len(t, f.getList().Members, 2)
 	assert.Empty(t, f.getList().FormerMembers)

@@ -227,7 +227,7 @@ func (m *mutation) undoLastSwap(item *itemRow, swapID uuid.UUID) error {
 	original := swap.FromContent
 	if !isSameMass(swap.Scale, 1) {
 		amount := original.getCountedAmount()
-		amount.Quantity = roundQuantity(amount.GetCount() * swap.Scale)
+		amount.Quantity = quantity.Round(amount.GetCount() * swap.Scale)
 		original = original.withAmount(amount)
 	}
 	swap.RemovedAt = &m.now

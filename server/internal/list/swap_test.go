@@ -83,7 +83,7 @@ func TestCreateSwapReplacesItemWithEquivalentAmount(t *testing.T) {
 	swap := f.swapItem(f.addItem("ground beef 500 g"), lentils)
 
 	item := f.getList().Items[0]
-	assert.Equal(t, grams(250), item.Amount)
+	assert.Equal(t, newGramAmount(250), item.Amount)
 	assert.Equal(t, &list.ItemSwap{ID: swap.ID, FromName: "ground beef", SavedCO2Kg: 14.75, CanUndo: true}, item.Swap)
 }
 

@@ -55,7 +55,7 @@ func (a Amount) Scale(factor float64) Amount {
 // false if the sum depends on the food, as for 2 cans and 300 g.
 func Add(existing, added Amount, region string) (Amount, bool) {
 	if existing.Unit == added.Unit && existing.PackageSize == added.PackageSize {
-		existing.Quantity = roundQuantity(existing.GetCount() + added.GetCount())
+		existing.Quantity = Round(existing.GetCount() + added.GetCount())
 		return existing, true
 	}
 	existingSize, hasExistingSize := existing.GetSize()
@@ -74,11 +74,11 @@ func Add(existing, added Amount, region string) (Amount, bool) {
 	if sum.Quantity < 1 && sum.Unit == Liter {
 		sum = Amount{Quantity: sum.Quantity * 1000, Unit: Milliliter}
 	}
-	sum.Quantity = roundQuantity(sum.Quantity)
+	sum.Quantity = Round(sum.Quantity)
 	return sum, true
 }
 
-// roundQuantity rounds to three decimal places, so that 2/3 is 0.667.
-func roundQuantity(value float64) float64 {
+// Round rounds a quantity to three decimal places, so that 2/3 is 0.667.
+func Round(value float64) float64 {
 	return math.Round(value*1000) / 1000
 }

@@ -35,8 +35,8 @@ func Parse(text string, userLocale locale.Locale) Line {
 		line.Name = strings.Map(keepEmoji, markerPattern.FindString(strings.TrimSpace(text)))
 	}
 	hasQuantity := line.Amount.Quantity > 0
-	line.Amount.Quantity = roundQuantity(line.Amount.Quantity)
-	line.Amount.PackageSize.Quantity = roundQuantity(line.Amount.PackageSize.Quantity)
+	line.Amount.Quantity = Round(line.Amount.Quantity)
+	line.Amount.PackageSize.Quantity = Round(line.Amount.PackageSize.Quantity)
 	if line.Name == "" || line.Amount.Quantity > MaxQuantity || (hasQuantity && line.Amount.Quantity == 0) {
 		return Line{Name: cleaned}
 	}
