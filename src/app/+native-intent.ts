@@ -1,4 +1,14 @@
-/** The iOS share extension opens the app with a link that is not a route. */
-export function redirectSystemPath({ path }: { path: string }): string {
-  return path.includes('dataUrl=') ? '/recipes' : path;
+/**
+ * The iOS share extension opens the app with a link that is not a route. A running app ignores the
+ * link, since useRecipeBackgroundTasks navigates when the shared content arrives.
+ */
+export function redirectSystemPath({
+  path,
+  initial,
+}: {
+  path: string;
+  initial: boolean;
+}): string | null {
+  if (!path.includes('dataUrl=')) return path;
+  return initial ? '/recipes' : null;
 }

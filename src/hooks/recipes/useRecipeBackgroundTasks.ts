@@ -11,7 +11,9 @@ export function useRecipeBackgroundTasks(): void {
     () =>
       recipes.subscribeToShares((content) => {
         useSharedRecipeStore.setState({ content });
-        router.navigate('/recipes');
+        // Over a pushed screen, navigate would mount the tabs again, and both copies would import.
+        if (router.canDismiss()) router.dismissTo('/recipes');
+        else router.navigate('/recipes');
       }),
     [recipes],
   );
