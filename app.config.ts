@@ -124,9 +124,11 @@ const config: ExpoConfig = {
   android: {
     package: BUNDLE_IDENTIFIER,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#28502E' },
+    // Without it, Android 12 and later may deliver a cooking timer's notification late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // WRITE_EXTERNAL_STORAGE stays: expo-image-picker needs it to take a photo on Android 7 to 9.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
