@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useIsSignedIn } from '@/hooks/account/useCurrentUser';
@@ -35,17 +35,30 @@ const SIGNED_IN_ROUTES = [
   'how-we-estimate',
 ];
 
+/** Cook Mode turns its steps with a swipe, which iOS 26 would take for its back gesture. */
+const ROUTES_WITHOUT_BACK_GESTURE = ['recipe/cook'];
+
 export function RootStack(): ReactNode {
   const isSignedIn = useIsSignedIn();
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  // The navigators draw this background behind their screens, where a transition reveals it.
+  const navigationTheme = {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background: colors.screenFill },
+  };
   return (
-    <>
+    <ThemeProvider value={navigationTheme}>
       <Stack
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.screenFill } }}
       >
         <Stack.Protected guard={isSignedIn}>
           {SIGNED_IN_ROUTES.map((name) => (
-            <Stack.Screen key={name} name={name} />
+            <Stack.Screen
+              key={name}
+              name={name}
+              options={{ gestureEnabled: !ROUTES_WITHOUT_BACK_GESTURE.includes(name) }}
+            />
           ))}
         </Stack.Protected>
         <Stack.Protected guard={!isSignedIn}>
@@ -54,6 +67,6 @@ export function RootStack(): ReactNode {
         </Stack.Protected>
       </Stack>
       {isSignedIn && <BackgroundTasks />}
-    </>
+    </ThemeProvider>
   );
 }
