@@ -40,7 +40,7 @@ var (
 	).WithValues(MaxItemCount)
 	ErrNotMergeable = apperror.New(apperror.Conflict, "items_not_mergeable",
 		"Only the same food, still to buy and in units that add up, can be merged.",
-		"Seuls les articles identiques, encore à acheter et dont les unités s’additionnent, peuvent être regroupés.")
+		"Seuls les articles identiques, encore à acheter et dont les unités s’additionnent, peuvent être fusionnés.")
 	ErrPurchaseNotFound = apperror.New(apperror.NotFound, "purchase_not_found",
 		"This purchase is not among yours.", "Cet achat ne fait pas partie des vôtres.")
 )

@@ -83,7 +83,7 @@ export const progress = {
     write: { title: 'Write a list', message: 'Each item gets an Eco Score as you add it.' },
     swap: { title: 'Try a swap', message: 'Tap an item to see lighter options.' },
     check: { title: 'Check it off', message: 'What you buy, and what you save, adds up here.' },
-    action: 'Go to my lists',
+    action: 'Go to your lists',
   },
   emptyPeriod: {
     title: 'No purchases in this period',

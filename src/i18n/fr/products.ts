@@ -93,10 +93,10 @@ export const products: Translation<typeof english> = {
     licence: 'Open Database License',
   },
   swap: {
-    title: 'Remplacer un article',
+    title: 'Échanger un article',
     chooseList: 'Sur quelle liste est l’article ?',
-    subtitle: 'Quel article remplacer par {{product}} ?',
-    emptyTitle: 'Rien à remplacer ici',
+    subtitle: 'Quel article échanger contre {{product}} ?',
+    emptyTitle: 'Rien à échanger ici',
     emptyMessage: 'Aucun article à acheter sur {{list}} n’a une empreinte plus lourde.',
     otherList: 'Choisir une autre liste',
     done: '{{to}} remplace {{from}}',

@@ -93,7 +93,7 @@ export const progress: Translation<typeof english> = {
       title: 'Cochez vos achats',
       message: 'Vos achats et le CO₂e évité s’additionnent ici.',
     },
-    action: 'Voir mes listes',
+    action: 'Voir vos listes',
   },
   emptyPeriod: {
     title: 'Aucun achat sur cette période',

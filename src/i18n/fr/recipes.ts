@@ -9,7 +9,7 @@ export const recipes: Translation<typeof english> = {
   offline: 'Les recettes déjà ouvertes restent disponibles. L’import demande une connexion.',
   levels: {
     original: 'Origine',
-    better: 'Mieux',
+    better: 'Meilleure',
     best: 'Idéale',
   },
   import: {
@@ -125,7 +125,7 @@ export const recipes: Translation<typeof english> = {
     title: 'Abandonner vos modifications ?',
     message: 'Ce que vous avez saisi n’est pas enregistré.',
     confirm: 'Abandonner',
-    cancel: 'Continuer',
+    cancel: 'Continuer à modifier',
   },
   delete: {
     recipe: {
