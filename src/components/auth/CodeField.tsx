@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { Column, Row, Text } from '@/components/ui';
+import { Column, Row, Text, useAnnouncement } from '@/components/ui';
 import { getEditedSignInCode, SIGN_IN_CODE_LENGTH } from '@/domain/signInCode';
 import { createThemedStyles, radii, spacing, useTheme } from '@/theme';
 
@@ -19,6 +19,7 @@ export function CodeField({ code, error, onChange }: CodeFieldProps): ReactNode 
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? Math.min(code.length, SIGN_IN_CODE_LENGTH - 1) : -1;
+  useAnnouncement(error);
 
   return (
     <Column gap={spacing.md}>

@@ -20,7 +20,7 @@ export function EmailForm({ onCodeSent }: { onCodeSent: (email: string) => void 
     defaultValues: { email: '' },
   });
 
-  const submit = handleSubmit(({ email }) => {
+  const submitForm = handleSubmit(({ email }) => {
     if (!sendCode.isPending) {
       sendCode.mutate(email, { onSuccess: () => onCodeSent(email) });
     }
@@ -46,11 +46,11 @@ export function EmailForm({ onCodeSent }: { onCodeSent: (email: string) => void 
             autoCorrect={false}
             enterKeyHint="send"
             onChangeText={onChange}
-            onSubmitEditing={() => submit()}
+            onSubmitEditing={() => submitForm()}
           />
         )}
       />
-      <Button label={t('auth.email.submit')} isLoading={sendCode.isPending} onPress={submit} />
+      <Button label={t('auth.email.submit')} isLoading={sendCode.isPending} onPress={submitForm} />
     </Column>
   );
 }

@@ -7,7 +7,7 @@ import { useLeaveGuard } from '@/hooks/recipes/useLeaveGuard';
 /** Asks before the user leaves a screen with unsaved text. */
 export function DiscardDialog({ hasChanges }: { hasChanges: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { isConfirming, stay, leave } = useLeaveGuard(hasChanges);
+  const { isConfirming, cancelNavigation, confirmNavigation } = useLeaveGuard(hasChanges);
   return (
     <ConfirmDialog
       isDestructive
@@ -16,8 +16,8 @@ export function DiscardDialog({ hasChanges }: { hasChanges: boolean }): ReactNod
       message={t('recipes.discard.message')}
       confirmLabel={t('recipes.discard.confirm')}
       cancelLabel={t('recipes.discard.cancel')}
-      onConfirm={leave}
-      onCancel={stay}
+      onConfirm={confirmNavigation}
+      onCancel={cancelNavigation}
     />
   );
 }

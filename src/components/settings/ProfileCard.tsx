@@ -59,7 +59,7 @@ function DisplayNameSheet({ onClose }: { onClose: () => void }): ReactNode {
     resolver: zodResolver(formSchema),
     defaultValues: { displayName },
   });
-  const submit = handleSubmit((values) => updateUser.mutate(values, { onSuccess: onClose }));
+  const submitForm = handleSubmit((values) => updateUser.mutate(values, { onSuccess: onClose }));
   return (
     <BottomSheet
       title={t('settings.profile.sheetTitle')}
@@ -68,7 +68,7 @@ function DisplayNameSheet({ onClose }: { onClose: () => void }): ReactNode {
         <Button
           label={t('common.actions.save')}
           isLoading={updateUser.isPending}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >
@@ -80,7 +80,7 @@ function DisplayNameSheet({ onClose }: { onClose: () => void }): ReactNode {
             value={value}
             isInvalid={fieldState.invalid}
             onChange={onChange}
-            onSubmit={submit}
+            onSubmit={submitForm}
           />
         )}
       />

@@ -19,7 +19,7 @@ export function DisplayNameForm(): ReactNode {
     resolver: zodResolver(formSchema),
     defaultValues: { displayName: '' },
   });
-  const submit = handleSubmit((values) => updateUser.mutate(values));
+  const submitForm = handleSubmit((values) => updateUser.mutate(values));
 
   return (
     <Column gap={spacing.lg}>
@@ -31,12 +31,16 @@ export function DisplayNameForm(): ReactNode {
             value={value}
             isInvalid={fieldState.invalid}
             onChange={onChange}
-            onSubmit={submit}
+            onSubmit={submitForm}
           />
         )}
       />
       {updateUser.error && <ErrorState isCompact error={updateUser.error} />}
-      <Button label={t('sharing.name.submit')} isLoading={updateUser.isPending} onPress={submit} />
+      <Button
+        label={t('sharing.name.submit')}
+        isLoading={updateUser.isPending}
+        onPress={submitForm}
+      />
     </Column>
   );
 }

@@ -43,7 +43,7 @@ export function JoinForm({ initialCode = '', onJoined }: JoinFormProps): ReactNo
     defaultValues: { code: initialCode, displayName: hasDisplayName ? undefined : '' },
   });
 
-  const submit = handleSubmit((values) => {
+  const submitForm = handleSubmit((values) => {
     if (!joinList.isPending) {
       joinList.mutate(values, {
         onSuccess: (list) => {
@@ -85,7 +85,7 @@ export function JoinForm({ initialCode = '', onJoined }: JoinFormProps): ReactNo
                 />
               }
               onChangeText={changeCode}
-              onSubmitEditing={() => submit()}
+              onSubmitEditing={() => submitForm()}
             />
           );
         }}
@@ -99,12 +99,16 @@ export function JoinForm({ initialCode = '', onJoined }: JoinFormProps): ReactNo
               value={value}
               isInvalid={fieldState.invalid}
               onChange={onChange}
-              onSubmit={submit}
+              onSubmit={submitForm}
             />
           )}
         />
       )}
-      <Button label={t('sharing.join.submit')} isLoading={joinList.isPending} onPress={submit} />
+      <Button
+        label={t('sharing.join.submit')}
+        isLoading={joinList.isPending}
+        onPress={submitForm}
+      />
     </Column>
   );
 }

@@ -10,7 +10,7 @@ import { JoinForm } from './JoinForm';
 export function JoinScreen({ code }: { code: string }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen header={<NavigationBar backIcon="close" />}>
+    <Screen isForm header={<NavigationBar backIcon="close" />}>
       <EmptyState
         art={<PunnetArt height={150} />}
         title={t('sharing.join.linkTitle')}

@@ -30,7 +30,9 @@ function removeItems(list: ListView, shouldRemove: (item: ItemView) => boolean):
 }
 
 function editItem(list: ListView, { itemId, edit }: WriteOfType<'editItem'>): ListView {
-  const changes = Object.fromEntries(Object.entries(edit).filter(([, v]) => v !== undefined));
+  const changes = Object.fromEntries(
+    Object.entries(edit).filter(([, value]) => value !== undefined),
+  );
   const editedList = updateItem(list, itemId, () => ({ ...changes, isEstimating: true }));
   return { ...editedList, analysedAt: null };
 }

@@ -1,7 +1,6 @@
 import type { ProductSummary } from '@/api/generated';
+import { MAX_ITEM_NAME_LENGTH } from '@/domain/lists/limits';
 import { useListWrites } from '@/hooks/lists/useListWrites';
-
-const MAX_ITEM_NAME_LENGTH = 80;
 
 /** Returns a function that adds one package of a product to a list, also offline. */
 export function useAddProductToList(): (listId: string, product: ProductSummary) => void {

@@ -49,11 +49,13 @@ export function usePendingScanQueue(): PendingScanQueue {
   const queryClient = useQueryClient();
   const storage = useUserStorage();
   const options = buildQueueOptions(storage);
-  const list = (): Promise<PendingScan[]> => queryClient.ensureQueryData(options);
+  const loadScans = (): Promise<PendingScan[]> => queryClient.ensureQueryData(options);
 
   /** Applies `change` atomically, and returns the scans from before it. */
-  async function update(change: (scans: PendingScan[]) => PendingScan[]): Promise<PendingScan[]> {
-    await list();
+  async function updateScans(
+    change: (scans: PendingScan[]) => PendingScan[],
+  ): Promise<PendingScan[]> {
+    await loadScans();
     const previousScans = queryClient.getQueryData(options.queryKey) ?? [];
     const scans = change(previousScans);
     queryClient.setQueryData(options.queryKey, scans);
@@ -62,18 +64,18 @@ export function usePendingScanQueue(): PendingScanQueue {
   }
 
   return {
-    list,
-    add: async (scan) => void (await update((scans) => [...scans, scan])),
+    list: loadScans,
+    add: async (scan) => void (await updateScans((scans) => [...scans, scan])),
     markNotFound: async (scanId) =>
-      void (await update((scans) =>
+      void (await updateScans((scans) =>
         scans.map((scan) => (scan.input.id === scanId ? { ...scan, isNotFound: true } : scan)),
       )),
     remove: async (scanId) => {
-      const previousScans = await update((scans) =>
+      const previousScans = await updateScans((scans) =>
         scans.filter(({ input }) => input.id !== scanId),
       );
       return previousScans.some(({ input }) => input.id === scanId);
     },
-    clear: async () => void (await update(() => [])),
+    clear: async () => void (await updateScans(() => [])),
   };
 }

@@ -40,7 +40,7 @@ function useStoredSession(recipeId: string) {
 }
 
 /** Returns the current time while any timer runs, and plays a haptic when one finishes. */
-function useTimerClock(timers: Timer[]): number {
+function useTimerClock(timers: Timer[]): [now: number, setNow: (time: number) => void] {
   const { haptics } = useServices();
   const [now, setNow] = useState(Date.now);
   const countRunning = (time: number) =>
@@ -56,7 +56,7 @@ function useTimerClock(timers: Timer[]): number {
     const intervalId = setInterval(handleTick, TICK_INTERVAL_MS);
     return () => clearInterval(intervalId);
   }, [isRunning]);
-  return now;
+  return [now, setNow];
 }
 
 function useTimerAlarms(recipeTitle: string) {
@@ -94,7 +94,7 @@ export function useCookSession(recipe: Recipe) {
   const { recipes, haptics } = useServices();
   const { session, updateSession } = useStoredSession(recipe.id);
   const { stepIndex, timers } = session ?? NEW_SESSION;
-  const now = useTimerClock(timers);
+  const [now, setNow] = useTimerClock(timers);
   const { scheduleAlarm, cancelAlarm, areAlarmsBlocked, openSettings } = useTimerAlarms(
     recipe.title,
   );
@@ -118,7 +118,10 @@ export function useCookSession(recipe: Recipe) {
       updateSession({ stepIndex: index });
     },
     startTimer: (timer: Timer) => {
-      const endTime = Date.now() + getRemainingMs(timer, Date.now());
+      const startTime = Date.now();
+      const endTime = startTime + getRemainingMs(timer, startTime);
+      // The clock does not tick while every timer is paused.
+      setNow(startTime);
       scheduleAlarm(timer, endTime);
       updateSession({ timers: [...listOtherTimers(timer), { ...timer, state: { endTime } }] });
     },
@@ -134,7 +137,7 @@ export function useCookSession(recipe: Recipe) {
       updateSession({ timers: listOtherTimers(timer) });
     },
     /** Starts from the first step next time. A running timer keeps running. */
-    finish: () => {
+    finishSession: () => {
       haptics.playSuccess();
       updateSession({
         stepIndex: 0,

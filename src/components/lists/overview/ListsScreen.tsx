@@ -21,6 +21,7 @@ import {
 import type { ListOverview } from '@/domain/lists/views';
 import { useLists } from '@/hooks/lists/useLists';
 import { useListWrites } from '@/hooks/lists/useListWrites';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { spacing } from '@/theme';
 
 import { ListMenu } from '../ListMenu';
@@ -128,13 +129,7 @@ interface ListCardsProps {
 }
 
 function ListCards({ lists, header, onRefresh, onOpenMenu }: ListCardsProps): ReactNode {
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshLists(): Promise<void> {
-    setIsRefreshing(true);
-    await onRefresh();
-    setIsRefreshing(false);
-  }
+  const pullToRefresh = usePullToRefresh(onRefresh);
 
   return (
     <FlashList
@@ -145,8 +140,8 @@ function ListCards({ lists, header, onRefresh, onOpenMenu }: ListCardsProps): Re
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={listContentStyle}
       ListHeaderComponent={header}
-      refreshing={isRefreshing}
-      onRefresh={refreshLists}
+      refreshing={pullToRefresh.isRefreshing}
+      onRefresh={pullToRefresh.onRefresh}
       renderItem={({ item: list, index }) => (
         <View style={styles.cell}>
           <ListCard

@@ -3,18 +3,21 @@ import { useTranslation } from 'react-i18next';
 
 import type { ImpactCategory, ProductSummary } from '@/api/generated';
 import { zImpactCategory } from '@/api/generated/zod.gen';
-import { Card, Column, ProgressBar, Row, RowGroup, SectionHeader, Text } from '@/components/ui';
+import {
+  Card,
+  Column,
+  IMPACT_COLORS,
+  ProgressBar,
+  Row,
+  RowGroup,
+  SectionHeader,
+  Text,
+} from '@/components/ui';
 import { useProductText } from '@/hooks/products/useProductText';
 import { useFormat } from '@/hooks/useFormat';
 import { spacing } from '@/theme';
 
 const ABSENT_VALUE = '–';
-const IMPACT_COLORS = {
-  ingredients: 'impactIngredients',
-  packaging: 'impactPackaging',
-  sourcing: 'impactSourcing',
-  manufacturing: 'impactManufacturing',
-} as const;
 
 interface ComparisonTableProps {
   first: ProductSummary;

@@ -24,7 +24,7 @@ export function BarcodeEntrySheet({ onSubmit, onClose }: BarcodeEntrySheetProps)
     resolver: zodResolver(barcodeFormSchema),
     defaultValues: { barcode: '' },
   });
-  const submit = handleSubmit(({ barcode }) => {
+  const submitForm = handleSubmit(({ barcode }) => {
     onClose();
     onSubmit(barcode);
   });
@@ -32,7 +32,7 @@ export function BarcodeEntrySheet({ onSubmit, onClose }: BarcodeEntrySheetProps)
     <BottomSheet
       title={t('products.barcode.enter')}
       onClose={onClose}
-      footer={<Button label={t('products.barcode.submit')} onPress={submit} />}
+      footer={<Button label={t('products.barcode.submit')} onPress={submitForm} />}
     >
       <Controller
         control={control}
@@ -45,7 +45,7 @@ export function BarcodeEntrySheet({ onSubmit, onClose }: BarcodeEntrySheetProps)
             error={fieldState.error && t('products.barcode.invalid')}
             value={field.value}
             onChangeText={field.onChange}
-            onSubmitEditing={() => submit()}
+            onSubmitEditing={() => submitForm()}
             inputMode="numeric"
             maxLength={48}
             autoFocus

@@ -14,7 +14,7 @@ import {
   SkeletonRows,
 } from '@/components/ui';
 import { buildDayRows, type DayRow } from '@/domain/progress/dayRows';
-import { usePullToRefresh } from '@/hooks/progress/usePullToRefresh';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useFormat } from '@/hooks/useFormat';
 import { spacing } from '@/theme';
 
@@ -41,7 +41,7 @@ export function HistoryList<Entry extends { id: string }>({
   const insets = useSafeAreaInsets();
   const { isRefreshing, onRefresh } = usePullToRefresh(query.refetch);
   const { data: entries, error, isFetchNextPageError } = query;
-  const retry = (): void => void query.refetch();
+  const retryQuery = (): void => void query.refetch();
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
@@ -61,7 +61,7 @@ export function HistoryList<Entry extends { id: string }>({
 
   if (!entries) {
     return error ? (
-      <ErrorState error={error} onRetry={retry} />
+      <ErrorState error={error} onRetry={retryQuery} />
     ) : (
       <View style={listContentStyle}>
         <SkeletonRows count={6} />
@@ -80,7 +80,7 @@ export function HistoryList<Entry extends { id: string }>({
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       ListHeaderComponent={
-        <StaleDataBanner error={isFetchNextPageError ? null : error} onRetry={retry} />
+        <StaleDataBanner error={isFetchNextPageError ? null : error} onRetry={retryQuery} />
       }
       ListEmptyComponent={<View style={styles.empty}>{emptyState}</View>}
       ListFooterComponent={

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, ErrorState, Row, Screen, Skeleton, TitleBar } from '@/components/ui';
 import { parseFilter } from '@/domain/progress/filter';
 import { useProgress } from '@/hooks/progress/useProgress';
-import { usePullToRefresh } from '@/hooks/progress/usePullToRefresh';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { spacing } from '@/theme';
 
 import { FilterBar } from '../FilterBar';
@@ -20,7 +20,7 @@ export function ProgressScreen(): ReactNode {
   const [filter, setFilter] = useState(parseFilter({}));
   const query = useProgress(filter, { isVisible: useIsFocused() });
   const pullToRefresh = usePullToRefresh(query.refetch);
-  const retry = (): void => void query.refetch();
+  const retryQuery = (): void => void query.refetch();
 
   return (
     <Screen
@@ -38,11 +38,11 @@ export function ProgressScreen(): ReactNode {
           aria-busy={query.isPlaceholderData}
           style={query.isPlaceholderData && { opacity: PLACEHOLDER_OPACITY }}
         >
-          <StaleDataBanner error={query.error} onRetry={retry} />
+          <StaleDataBanner error={query.error} onRetry={retryQuery} />
           <ProgressContent progress={query.data} filter={filter} onFilterChange={setFilter} />
         </Column>
       ) : query.error ? (
-        <ErrorState error={query.error} onRetry={retry} />
+        <ErrorState error={query.error} onRetry={retryQuery} />
       ) : (
         <ProgressSkeleton />
       )}

@@ -57,6 +57,18 @@ it('cancels the notification of a paused timer', async () => {
   expect(alarms.cancelAlarm).toHaveBeenCalledWith(alarms.scheduleAlarm.mock.calls[0][0].id);
 });
 
+it('resumes a timer at the time that it was paused at', async () => {
+  await renderCookMode();
+  await pressButton(/^Start timer/);
+  jest.setSystemTime(START_TIME + 4 * MINUTE_MS);
+  await pressButton(/^Pause timer/);
+  jest.setSystemTime(START_TIME + 6 * MINUTE_MS);
+
+  await pressButton(/^Resume timer/);
+
+  expect(screen.getByText('6:00')).toBeOnTheScreen();
+});
+
 it('keeps a running timer in view on the next step', async () => {
   await renderCookMode();
   await pressButton(/^Start timer/);

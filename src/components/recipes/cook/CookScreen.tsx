@@ -26,9 +26,9 @@ export function CookScreen({ recipe, level }: { recipe: Recipe; level: RecipeLev
   const { stepIndex, goToStep } = session;
   const variant = getVariant(recipe, level);
   const step = variant.cookSteps[stepIndex];
-  const close = () => router.dismissTo(getRecipeHref(recipe.id));
+  const closeCookMode = () => router.dismissTo(getRecipeHref(recipe.id));
   const header = (
-    <NavigationBar backIcon="close" title={recipe.title} onBack={close}>
+    <NavigationBar backIcon="close" title={recipe.title} onBack={closeCookMode}>
       <Tag icon="sunny-outline" label={t('recipes.cook.awake')} />
     </NavigationBar>
   );
@@ -52,8 +52,8 @@ export function CookScreen({ recipe, level }: { recipe: Recipe; level: RecipeLev
     });
 
   function finishCooking(): void {
-    session.finish();
-    close();
+    session.finishSession();
+    closeCookMode();
   }
 
   return (

@@ -75,7 +75,7 @@ function VariantCard({ variant, isSelected, onPress }: VariantCardProps): ReactN
         variant="heading"
         color={isSelected ? 'highlight' : 'textPrimary'}
         numberOfLines={1}
-        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
         style={styles.figure}
       >
         {co2Kg === null ? '–' : formatCo2Value(co2Kg)}

@@ -55,6 +55,7 @@ export function RecipeEditor({ recipe }: { recipe: Recipe }): ReactNode {
 
   return (
     <Screen
+      isForm
       header={
         <>
           <NavigationBar

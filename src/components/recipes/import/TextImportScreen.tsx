@@ -38,6 +38,7 @@ export function TextImportScreen({ failedImport, headerAction }: TextImportScree
 
   return (
     <Screen
+      isForm
       header={
         <>
           <NavigationBar title={t('recipes.text.title')}>{headerAction}</NavigationBar>
