@@ -6,6 +6,3 @@ import '@formatjs/intl-pluralrules/locale-data/fr.js';
 import '@formatjs/intl-displaynames/polyfill.js';
 import '@formatjs/intl-displaynames/locale-data/en.js';
 import '@formatjs/intl-displaynames/locale-data/fr.js';
-import '@formatjs/intl-relativetimeformat/polyfill.js';
-import '@formatjs/intl-relativetimeformat/locale-data/en.js';
-import '@formatjs/intl-relativetimeformat/locale-data/fr.js';
