@@ -31,7 +31,7 @@ it('totals the priced lines and counts the others', async () => {
   await renderMatches();
 
   expect(screen.getAllByText('$3.58')).toHaveLength(2);
-  expect(screen.getByText('Plus 2 priced on Instacart')).toBeOnTheScreen();
+  expect(screen.getByText('Without 2 priced on Instacart')).toBeOnTheScreen();
 });
 
 it('shows an item without a product as No match', async () => {

@@ -21,7 +21,7 @@ export function OfferDetails({
   const price = computeOfferPrice(offer);
   const packages =
     offer.packageCount > 1 ? `${offer.packageCount} × ${size || t('instacart.package')}` : size;
-  const details = joinDetails([offer.brand, packages]);
+  const details = joinDetails([offer.brand, packages.replaceAll(' ', '\u00a0')]);
   return (
     <>
       <Text variant="small" weight="semibold" color={price === null ? 'textMuted' : 'textPrimary'}>

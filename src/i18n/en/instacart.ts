@@ -13,8 +13,8 @@ export const instacart = {
   restoreLabel: 'Put back {{name}}',
   total_one: 'Estimated total · {{count}} item',
   total_other: 'Estimated total · {{count}} items',
-  unpriced_one: 'Plus {{count}} priced on Instacart',
-  unpriced_other: 'Plus {{count}} priced on Instacart',
+  unpriced_one: 'Without {{count}} priced on Instacart',
+  unpriced_other: 'Without {{count}} priced on Instacart',
   open: 'Open in Instacart',
   affiliate:
     'Prices are estimates. Punnet may earn an affiliate fee on your order. You pay the same price.',

@@ -16,8 +16,8 @@ export const instacart: Translation<typeof english> = {
   restoreLabel: 'Remettre {{name}}',
   total_one: 'Total estimé · {{count}} article',
   total_other: 'Total estimé · {{count}} articles',
-  unpriced_one: 'Plus {{count}} dont le prix est sur Instacart',
-  unpriced_other: 'Plus {{count}} dont les prix sont sur Instacart',
+  unpriced_one: 'Hors {{count}} dont le prix est sur Instacart',
+  unpriced_other: 'Hors {{count}} dont les prix sont sur Instacart',
   open: 'Ouvrir dans Instacart',
   affiliate:
     'Les prix sont estimés. Punnet peut toucher une commission d’affiliation. Vous payez le même prix.',
